@@ -1,0 +1,39 @@
+/**
+ * The one rule for what counts as spending. The ring, budgets, nudges, charts and advice all start
+ * here, so they agree to the cent.
+ *
+ * A `book` is one student's records: `{profile, transactions, ...}`, an array for each kind.
+ */
+import { isSpendingCategory } from './categories.js';
+import { isWithin } from './days.js';
+import { groupBy } from './lists.js';
+import { sumCents } from './money.js';
+
+/** Posted and pending charges in a range, each with `spent_cents`, the part that is spending. */
+const charges = (book, range) =>
+  book.transactions
+    .filter((row) => !range || isWithin(row.date, range))
+    .filter((row) => row.currency === 'USD' && isSpendingCategory(row.category))
+    .map((row) => ({ ...row, spent_cents: row.amount_cents }));
+
+/** The rows that make up spending in a range, or in the whole book. Refunds are negative. */
+export const spendingRows = (book, range) => charges(book, range).filter((row) => !row.pending);
+
+/**
+ * A range's charges as the weekly limit sees them: those that `count` against it, and those still
+ * `pending` that no logged entry already covers.
+ */
+export function limitRows(book, range) {
+  const rows = charges(book, range);
+  const covered = new Set(book.transactions.map((row) => row.duplicate_of));
+  return {
+    counted: rows.filter((row) => !row.pending),
+    pending: rows.filter((row) => row.pending && row.spent_cents > 0 && !covered.has(row.id)),
+  };
+}
+
+export const totalSpent = (rows) => sumCents(rows, (row) => row.spent_cents);
+
+/** A Map from each value of a field ("category", "date") to the cents spent under it. */
+export const spentBy = (rows, field) =>
+  new Map([...groupBy(rows, (row) => row[field])].map(([key, group]) => [key, totalSpent(group)]));
