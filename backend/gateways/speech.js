@@ -1,0 +1,28 @@
+/** Speech to text: any server with `/audio/transcriptions`. */
+import { connectModelServer } from './model-server.js';
+
+/** Returns null when no address is set, because there is no default vendor. */
+export function createSpeech({ SPEECH_URL, SPEECH_MODEL, SPEECH_KEY, SERVICE_TIMEOUT_MS }) {
+  if (!SPEECH_URL) return null;
+  const call = connectModelServer('speech', {
+    url: SPEECH_URL,
+    key: SPEECH_KEY,
+    timeoutMs: SERVICE_TIMEOUT_MS,
+  });
+
+  return {
+    /** The words in a recording. Servers pick their decoder by the file name's extension. */
+    transcribe: ({ bytes, extension, type, signal }) =>
+      call(async (client, options) => {
+        const reply = await client.audio.transcriptions.create(
+          {
+            model: SPEECH_MODEL,
+            file: new File([bytes], `purchase.${extension}`, { type }),
+            language: 'en',
+          },
+          options,
+        );
+        return reply.text;
+      }, signal),
+  };
+}
