@@ -1,0 +1,73 @@
+/** Pairs records of a purchase with the bank rows that repeat them, one to one. */
+import { addDays, daysBetween } from '@quarterjar/rules/days';
+import { compareText, groupBy } from '@quarterjar/rules/lists';
+import { similarMerchants } from '@quarterjar/rules/merchants';
+
+/** How far a bank row's date may be from the entry's, either way. */
+export const DUPLICATE_DAYS = 2;
+
+const TIPPED_CATEGORIES = ['food', 'drink'];
+const MAX_TIP_PERCENT = 35;
+
+const addsTip = (bill, charge) =>
+  [bill.category, charge.bank_category].some((category) => TIPPED_CATEGORIES.includes(category)) &&
+  charge.amount_cents > bill.amount_cents &&
+  charge.amount_cents * 100 <= bill.amount_cents * (100 + MAX_TIP_PERCENT);
+
+/** Equal amounts go first, then nearer days. On a tie, a pair that already stands stays. */
+const likeliestFirst = (a, b) =>
+  a.tipped - b.tipped ||
+  a.daysApart - b.daysApart ||
+  b.standing - a.standing ||
+  compareText(a.record.id, b.record.id) ||
+  compareText(a.charge.external_id, b.charge.external_id);
+
+/** A Map from record to charge. `days` is the range of a charge's date, counted from the record's. */
+function pairUp(records, charges, { days: [first, last], mayBeTipped, fits = () => true }) {
+  const chargesByDay = groupBy(charges, (charge) => charge.date);
+  const offsets = Array.from({ length: last - first + 1 }, (_, index) => first + index);
+
+  const candidates = records.flatMap((record) =>
+    offsets
+      .flatMap((offset) => chargesByDay.get(addDays(record.date, offset)) ?? [])
+      .filter(
+        (charge) =>
+          (charge.amount_cents === record.amount_cents ||
+            (mayBeTipped(record) && addsTip(record, charge))) &&
+          charge.currency === record.currency &&
+          fits(record, charge) &&
+          similarMerchants(record.merchant, charge.merchant),
+      )
+      .map((charge) => ({
+        record,
+        charge,
+        tipped: charge.amount_cents !== record.amount_cents,
+        daysApart: Math.abs(daysBetween(record.date, charge.date)),
+        standing: Boolean(charge.id) && record.duplicate_of === charge.id,
+      })),
+  );
+
+  const pairs = new Map();
+  const taken = new Set();
+  for (const { record, charge } of candidates.sort(likeliestFirst)) {
+    if (pairs.has(record) || taken.has(charge)) continue;
+    pairs.set(record, charge);
+    taken.add(charge);
+  }
+  return pairs;
+}
+
+/** Pairs a student's own entries with bank rows. A receipt is printed before the tip is written. */
+export const pairDuplicates = (entries, bankRows) =>
+  pairUp(entries, bankRows, {
+    days: [-DUPLICATE_DAYS, DUPLICATE_DAYS],
+    mayBeTipped: (entry) => entry.source === 'receipt',
+  });
+
+/** Pairs withdrawn pending rows with posted ones, for the banks that do not say which became which. */
+export const pairPostings = (withdrawn, posted) =>
+  pairUp(withdrawn, posted, {
+    days: [-1, 7],
+    mayBeTipped: () => true,
+    fits: (pending, row) => pending.account_id === row.account_id,
+  });

@@ -1,0 +1,71 @@
+/** Whether two names, typed, spoken, scanned or sent by a bank, are likely one merchant. */
+import editDistance from 'leven';
+import { readableMerchant } from './descriptors.js';
+import { foldText, merchantKey } from './text.js';
+
+const wordSet = (words) => new Set(words.trim().split(/\s+/));
+
+const FILLERS = wordSet('the and n of at to from co company store shop online restaurant');
+
+const SYNONYMS = new Map(
+  Object.entries({
+    coffee: 'cafe',
+    caffe: 'cafe',
+    oil: 'gas',
+    fuel: 'gas',
+    mkt: 'market',
+    grocery: 'market',
+    groceries: 'market',
+    supermarket: 'market',
+    pizzeria: 'pizza',
+  }),
+);
+
+/** Places and trades. Many merchants share one, so it is no likeness by itself. */
+const COMMON = wordSet(`
+  campus university college student uc city downtown village davis berkeley irvine merced riverside
+  cafe tea market gas pizza burger taco bar grill kitchen deli bakery food book barber pharmacy
+  payment transfer fee
+`);
+
+const singular = (word) => word.replace(/(?<=\w{2}[^s])s$/, '');
+
+const wordsOf = (name) =>
+  foldText(name)
+    .split(' ')
+    .filter((word) => word && !FILLERS.has(word))
+    .map((word) => SYNONYMS.get(word) ?? singular(word));
+
+const consonants = (word) => word.replace(/(?!^)[aeiou]/g, '');
+
+/** Equal but for a slip of the thumb, or for the vowels that a bank dropped. */
+function spelledAlike(a, b) {
+  const shorter = Math.min(a.length, b.length);
+  if (editDistance(a, b) <= Number(shorter >= 6) + Number(shorter >= 8)) return true;
+  return a.length !== b.length && consonants(a).length >= 5 && consonants(a) === consonants(b);
+}
+
+/** Banks cut a long name short, so the last of several words may be only a beginning. */
+const isCutFrom = (words, word, whole) =>
+  words.length > 1 &&
+  word === words.at(-1) &&
+  words.join('').length >= 12 &&
+  whole.startsWith(word);
+
+/** "Walmart" opens "Wal-Mart Supercenter", whatever the spaces. */
+const opens = (part, whole) =>
+  whole.some((_, index) => singular(whole.slice(0, index + 1).join('')) === part.join(''));
+
+function isPartOf(part, whole) {
+  if (part.length === 0) return false;
+  if (part.length === 1 && COMMON.has(part[0]) && whole.length > 1) return false;
+  const inWhole = (word) =>
+    whole.some((other) => spelledAlike(word, other) || isCutFrom(part, word, other));
+  return opens(part, whole) || part.every(inWhole);
+}
+
+const alike = (a, b) => isPartOf(a, b) || isPartOf(b, a);
+
+export const similarMerchants = (a, b) =>
+  merchantKey(a) === merchantKey(b) ||
+  alike(wordsOf(readableMerchant(a)), wordsOf(readableMerchant(b)));
