@@ -3,9 +3,9 @@ import * as z from 'zod';
 import { cents, flag, record, requiredText } from './fields.js';
 
 const EMAIL_HINT = 'Enter an e-mail address, like sam@ucla.edu.';
-const CODE_HINT = 'Enter the 8-digit code from the e-mail.';
+const CODE_HINT = 'Enter the 6-digit code from the e-mail.';
 
-export const email = z
+const email = z
   .string(EMAIL_HINT)
   .trim()
   .toLowerCase()
@@ -16,20 +16,22 @@ const anyPassword = z
   .string('Enter your password.')
   .max(200, 'Password can have at most 200 characters.');
 
-export const currentPassword = anyPassword.min(1, 'Enter your password.');
+const currentPassword = anyPassword.min(1, 'Enter your password.');
 
 const newPassword = anyPassword.min(8, 'Password needs at least 8 characters.');
 
-export const mailedCode = z
+const mailedCode = z
   .string(CODE_HINT)
   .transform((typed) => typed.replace(/[\s-]/g, ''))
-  .pipe(z.string().regex(/^\d{8}$/, CODE_HINT));
+  .pipe(z.string().regex(/^\d{6}$/, CODE_HINT));
 
 export const signUp = record({ email, password: newPassword });
 export const signIn = record({ email, password: currentPassword });
 export const passwordChange = record({ current: currentPassword, password: newPassword });
 export const resetRequest = record({ email });
 export const passwordReset = record({ email, code: mailedCode, password: newPassword });
+export const emailRequest = signIn;
+export const emailConfirmation = record({ code: mailedCode });
 
 export const weeklyLimit = cents('Weekly limit', 10_000_00)
   .min(1_00, 'Weekly limit must be at least $1.')

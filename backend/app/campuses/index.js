@@ -1,0 +1,14 @@
+import { wholeList } from '../core/paging.js';
+import { loadContent } from './commands.js';
+import { activeCampuses } from './queries.js';
+
+export const campuses = {
+  onStart: loadContent,
+  routes: [
+    {
+      route: 'GET /campuses',
+      open: true,
+      handle: async ({ db }) => wholeList(await activeCampuses(db)),
+    },
+  ],
+};

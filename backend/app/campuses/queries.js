@@ -1,0 +1,1 @@
+export const activeCampuses = (db) => db('campuses').where({ active: true }).orderBy('name');
