@@ -1,0 +1,31 @@
+/** Runs Expo's command line, with everything that would reach the internet switched off. */
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createRequire } from 'node:module';
+
+const { resolve } = createRequire(import.meta.url);
+
+const OFFLINE = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+
+const runScript = (script, args, { cwd = import.meta.dirname, env, stdio = 'inherit' } = {}) =>
+  spawn(process.execPath, [resolve(script), ...args], {
+    cwd,
+    stdio,
+    env: { ...process.env, ...OFFLINE, ...env },
+  });
+
+export const runExpo = (args, options) => runScript('expo/bin/cli', args, options);
+
+export async function finished(child) {
+  const [code] = await once(child, 'exit');
+  if (code !== 0) throw new Error(`${child.spawnargs.slice(1).join(' ')} failed.`);
+}
+
+/** Copies the chart engine into `public/`, where a browser fetches it from. */
+export const copyChartEngine = (cwd) =>
+  finished(
+    runScript('@shopify/react-native-skia/scripts/setup-canvaskit.js', ['public'], {
+      cwd,
+      stdio: 'ignore',
+    }),
+  );
