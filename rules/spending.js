@@ -9,6 +9,9 @@ import { isWithin } from './days.js';
 import { groupBy } from './lists.js';
 import { sumCents } from './money.js';
 
+/** The kinds of record, besides transactions, that the rule reads from a book. */
+export const SPENDING_KINDS = [];
+
 /** Posted and pending charges in a range, each with `spent_cents`, the part that is spending. */
 const charges = (book, range) =>
   book.transactions
