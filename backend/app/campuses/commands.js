@@ -1,20 +1,22 @@
-/** Loads content/campuses into the database. A new university is one more file there. */
-import { readdir, readFile } from 'node:fs/promises';
-import path from 'node:path';
+/** Loads the campuses and their tips into the database. A campus whose file is gone goes inactive. */
 import { oneProcessAtATime } from '../core/database.js';
-
-const FOLDER = path.join(import.meta.dirname, '../../content/campuses');
-
-const readJson = async (name) => JSON.parse(await readFile(path.join(FOLDER, name), 'utf8'));
+import { readCampuses } from './content.js';
 
 export async function loadContent({ db }) {
-  const campuses = await Promise.all((await readdir(FOLDER)).map(readJson));
+  const campuses = await readCampuses();
 
   await oneProcessAtATime(db, async (trx) => {
     await trx('campuses').update({ active: false });
     await trx('campuses')
-      .insert(campuses.map(({ id, name, calendar }) => ({ id, name, calendar, active: true })))
+      .insert(campuses.map(({ tips, ...campus }) => ({ ...campus, active: true })))
       .onConflict('id')
       .merge();
+
+    await trx('tips').delete();
+    await trx('tips').insert(
+      campuses.flatMap(({ id, tips }) =>
+        tips.map((tip, position) => ({ ...tip, campus_id: id, position })),
+      ),
+    );
   });
 }

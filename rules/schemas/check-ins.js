@@ -1,0 +1,19 @@
+/** A day's check-in, for its form and the server alike. */
+import { day, flag, oneOf, record, text } from './fields.js';
+
+export const checkInFields = {
+  mood: oneOf('Mood', ['good', 'ok', 'rough']),
+  note: text('Note', 500)
+    .nullable()
+    .transform((note) => note || null),
+  completed: flag('Completed'),
+};
+
+export const newCheckIn = record({
+  ...checkInFields,
+  date: day(),
+  note: checkInFields.note.default(null),
+  completed: checkInFields.completed.default(true),
+});
+
+export const checkInChanges = record(checkInFields).partial();
