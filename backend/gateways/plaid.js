@@ -24,7 +24,7 @@ export function createPlaid(settings) {
   async function call(endpoint, request, required = []) {
     const signal = AbortSignal.timeout(settings.SERVICE_TIMEOUT_MS);
     const { data, status } = await api[endpoint](request, { signal }).catch(({ response }) => {
-      throw new ServiceError('Plaid', {
+      throw new ServiceError('plaid', {
         timedOut: signal.aborted,
         code: response?.data?.error_code,
         status: response?.status,
@@ -32,7 +32,7 @@ export function createPlaid(settings) {
       });
     });
     if (required.some((field) => (data?.[field] ?? null) === null)) {
-      throw new ServiceError('Plaid', { code: 'UNREADABLE_ANSWER', status });
+      throw new ServiceError('plaid', { code: 'UNREADABLE_ANSWER', status });
     }
     return data;
   }

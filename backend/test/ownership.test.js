@@ -28,11 +28,13 @@ test('only these routes are open to all', () => {
     [
       'GET /campuses',
       'GET /health',
+      'GET /link-done',
       'GET /ping',
       'POST /auth/login',
       'POST /auth/reset',
       'POST /auth/reset-code',
       'POST /auth/signup',
+      'POST /webhooks/plaid',
     ],
   );
 });

@@ -31,7 +31,6 @@ export function toBankRow(transaction) {
     amount_cents: toCents(transaction.amount),
     currency: currencyOf(transaction),
     date: transaction.authorized_date ?? transaction.date,
-    dated_by_posting: !transaction.authorized_date,
     pending: transaction.pending,
     bank_category: category,
     transfer_kind,
@@ -43,9 +42,9 @@ export function toAccount({ account_id, name, mask, type, subtype, balances = {}
   const balance = currencyOf(balances) === 'USD' ? (balances.current ?? balances.available) : null;
   return {
     external_id: account_id,
-    name,
+    name: name ?? 'Account',
     mask: mask ?? null,
-    type,
+    type: type ?? 'other',
     subtype: subtype ?? null,
     balance_cents: typeof balance === 'number' ? toCents(balance) : null,
   };

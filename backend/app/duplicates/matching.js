@@ -19,30 +19,38 @@ const likeliestFirst = (a, b) =>
   a.tipped - b.tipped ||
   a.daysApart - b.daysApart ||
   b.standing - a.standing ||
+  b.sameName - a.sameName ||
   compareText(a.record.id, b.record.id) ||
   compareText(a.charge.external_id, b.charge.external_id);
 
 /** A Map from record to charge. `days` is the range of a charge's date, counted from the record's. */
-function pairUp(records, charges, { days: [first, last], mayBeTipped, fits = () => true }) {
+function pairUp(records, charges, { days: [first, last], mayBeTipped, fits }) {
   const chargesByDay = groupBy(charges, (charge) => charge.date);
   const offsets = Array.from({ length: last - first + 1 }, (_, index) => first + index);
 
+  const chargesNear = new Map(
+    [...new Set(records.map((record) => record.date))].map((day) => [
+      day,
+      offsets.flatMap((offset) => chargesByDay.get(addDays(day, offset)) ?? []),
+    ]),
+  );
+
   const candidates = records.flatMap((record) =>
-    offsets
-      .flatMap((offset) => chargesByDay.get(addDays(record.date, offset)) ?? [])
+    chargesNear
+      .get(record.date)
       .filter(
         (charge) =>
           (charge.amount_cents === record.amount_cents ||
             (mayBeTipped(record) && addsTip(record, charge))) &&
           charge.currency === record.currency &&
-          fits(record, charge) &&
-          similarMerchants(record.merchant, charge.merchant),
+          fits(record, charge),
       )
       .map((charge) => ({
         record,
         charge,
         tipped: charge.amount_cents !== record.amount_cents,
         daysApart: Math.abs(daysBetween(record.date, charge.date)),
+        sameName: record.merchant === charge.merchant,
         standing: Boolean(charge.id) && record.duplicate_of === charge.id,
       })),
   );
@@ -57,11 +65,15 @@ function pairUp(records, charges, { days: [first, last], mayBeTipped, fits = () 
   return pairs;
 }
 
+const atOneMerchant = (a, b) => similarMerchants(a.merchant, b.merchant);
+const onOneAccount = (a, b) => a.account_id === b.account_id;
+
 /** Pairs a student's own entries with bank rows. A receipt is printed before the tip is written. */
 export const pairDuplicates = (entries, bankRows) =>
   pairUp(entries, bankRows, {
     days: [-DUPLICATE_DAYS, DUPLICATE_DAYS],
     mayBeTipped: (entry) => entry.source === 'receipt',
+    fits: atOneMerchant,
   });
 
 /** Pairs withdrawn pending rows with posted ones, for the banks that do not say which became which. */
@@ -69,5 +81,9 @@ export const pairPostings = (withdrawn, posted) =>
   pairUp(withdrawn, posted, {
     days: [-1, 7],
     mayBeTipped: () => true,
-    fits: (pending, row) => pending.account_id === row.account_id,
+    fits: (pending, row) => onOneAccount(pending, row) && atOneMerchant(pending, row),
   });
+
+/** Pairs an account's stored rows with the same rows as a new login to it sends them. */
+export const pairRelinked = (stored, sent) =>
+  pairUp(stored, sent, { days: [0, 0], mayBeTipped: () => false, fits: onOneAccount });

@@ -15,6 +15,7 @@ const COLUMNS = [
   'currency',
   'date',
   'category',
+  'category_chosen',
   'pending',
   'transfer_kind',
   'note',

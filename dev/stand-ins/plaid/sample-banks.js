@@ -22,6 +22,7 @@ const BANKS = {
       [1, 5, shop('Yolobus', 2.25, 'TRANSPORTATION_PUBLIC_TRANSIT')],
       [2, 30, shop('Spotify', 5.99, 'ENTERTAINMENT_MUSIC_AND_AUDIO')],
       [2, 0, raw('Zelle payment to Maya Chen 2093', 18, 'TRANSFER_OUT_TRANSFER_OUT_FROM_APPS')],
+      [1, 0, raw('Zelle payment from Sam Lee 8841', -18, 'TRANSFER_IN_TRANSFER_IN_FROM_APPS')],
       [5, 9, raw('TST* TAQUERIA DAVIS DAVIS CA', 13.85, 'FOOD_AND_DRINK_RESTAURANT')],
       [6, 14, raw('UC PAYROLL DES:DIRECT DEP ID:4471', -312.5, 'INCOME_SALARY')],
       [9, 0, shop('Target', -12.99, 'GENERAL_MERCHANDISE_SUPERSTORES', { account: 1 })],
