@@ -1,0 +1,95 @@
+/** Which rows paid which bills. Dates and amounts wobble, and a bank rarely calls the rent "Rent". */
+import { addDays, isWithin } from '../days.js';
+import { groupBy } from '../lists.js';
+import { similarMerchants } from '../merchants.js';
+import { gapFrom, recordedAfter, settle } from '../settling.js';
+import { dueDates } from './schedule.js';
+
+/** How many days from its date a payment may be: when it is unmistakable, and otherwise. */
+const REACH = {
+  weekly: { far: 6, near: 3 },
+  monthly: { far: 23, near: 7 },
+  termly: { far: 60, near: 30 },
+  yearly: { far: 90, near: 21 },
+};
+
+/** Utilities swing with the season, and rent and tuition are often paid in parts. */
+const UNEVEN = ['housing', 'education'];
+
+/** Here an equal amount under another name is a coincidence. */
+const EVERYDAY = ['food', 'drink', 'groceries', 'shopping'];
+
+/** Rent by Zelle or by check arrives in one of these. */
+const UNFILED = ['transfer', 'other'];
+
+const TELLING_CENTS = 50_00;
+
+/** Whether a charge is near enough to a bill's price to be all of it. */
+export function isAboutPrice({ amount_cents: price, category }, cents) {
+  if (!UNEVEN.includes(category)) return gapFrom(price, cents) <= 0.35;
+  const mayLack = Math.max(price / 10, Math.min(price * 0.6, 50_00));
+  return cents >= price - mayLack && cents <= price * 2;
+}
+
+const isPart = (bill, cents) =>
+  [...UNEVEN, 'transfer'].includes(bill.category) &&
+  cents < bill.amount_cents &&
+  cents * 10 >= bill.amount_cents;
+
+const goesByAnotherName = (bill, row) =>
+  row.amount_cents === bill.amount_cents &&
+  !EVERYDAY.includes(row.category) &&
+  (UNFILED.includes(row.category)
+    ? bill.amount_cents >= TELLING_CENTS
+    : row.category === bill.category);
+
+/** The rows that could be payments of a bill on some date, and which of them bear its name. */
+function candidatesFor(bill, rows) {
+  const priced = rows.filter(
+    ({ amount_cents: cents, currency }) =>
+      currency === 'USD' && (isAboutPrice(bill, cents) || isPart(bill, cents)),
+  );
+  const named = new Set(
+    [...groupBy(priced, (row) => row.merchant)].flatMap(([merchant, group]) =>
+      similarMerchants(merchant, bill.merchant) ? group : [],
+    ),
+  );
+  return { named, rows: priced.filter((row) => named.has(row) || goesByAnotherName(bill, row)) };
+}
+
+function around({ cadence }, { from, to }) {
+  return { from: addDays(from, -REACH[cadence].far), to: addDays(to, REACH[cadence].far) };
+}
+
+/** The bill's own name and price, paid after the student said that it was still to come. */
+const isUnmistakable = ({ bill, date }, row) =>
+  row.amount_cents === bill.amount_cents &&
+  date >= bill.next_date &&
+  recordedAfter(row, bill.created_at);
+
+/**
+ * Each time that a bill falls due in or near a range, as `{bill, date, amount_cents, rows,
+ * leftCents}`, where `rows` are those of the given ones that paid it.
+ */
+export function billDues(bills, rows, range) {
+  const candidates = new Map(bills.map((bill) => [bill, candidatesFor(bill, rows)]));
+  const dues = bills.flatMap((bill) =>
+    dueDates(bill, around(bill, range)).map((date) => ({
+      bill,
+      date,
+      amount_cents: bill.amount_cents,
+    })),
+  );
+
+  function rowsFor({ bill, date }) {
+    const reach = around(bill, { from: date, to: date });
+    return candidates.get(bill).rows.filter((row) => isWithin(row.date, reach));
+  }
+
+  return settle(dues, rowsFor, ({ due, row, cents, days }) => {
+    const { bill } = due;
+    const named = candidates.get(bill).named.has(row);
+    const inTime = days <= REACH[bill.cadence].near || (named && isUnmistakable(due, row));
+    return inTime && { named, whole: isAboutPrice(bill, cents) };
+  });
+}
