@@ -4,20 +4,32 @@
  *
  * A `book` is one student's records: `{profile, transactions, ...}`, an array for each kind.
  */
+import { rowIdsOf } from './attachments.js';
 import { isSpendingCategory } from './categories.js';
 import { isWithin } from './days.js';
 import { groupBy } from './lists.js';
 import { sumCents } from './money.js';
+import { ownShareIn } from './splits.js';
 
 /** The kinds of record, besides transactions, that the rule reads from a book. */
-export const SPENDING_KINDS = [];
+export const SPENDING_KINDS = ['splits', 'paybacks', 'meal_plan_charges'];
+
+/** Purchases that drew on a meal plan, which was paid for long before. */
+export const mealPlanRowIds = (book) => rowIdsOf(book.meal_plan_charges);
+
+/** Incoming rows that repay a friend's share. They are neither income nor refunds. */
+export const paybackRowIds = (book) => rowIdsOf(book.paybacks);
 
 /** Posted and pending charges in a range, each with `spent_cents`, the part that is spending. */
-const charges = (book, range) =>
-  book.transactions
+function charges(book, range) {
+  const leftOut = new Set([...mealPlanRowIds(book), ...paybackRowIds(book)]);
+  const ownShareOf = ownShareIn(book);
+  return book.transactions
     .filter((row) => !range || isWithin(row.date, range))
     .filter((row) => row.currency === 'USD' && isSpendingCategory(row.category))
-    .map((row) => ({ ...row, spent_cents: row.amount_cents }));
+    .filter((row) => !leftOut.has(row.id))
+    .map((row) => ({ ...row, spent_cents: ownShareOf(row) }));
+}
 
 /** The rows that make up spending in a range, or in the whole book. Refunds are negative. */
 export const spendingRows = (book, range) => charges(book, range).filter((row) => !row.pending);

@@ -10,6 +10,11 @@ export class Refusal extends Error {
 export const invalid = (field, message) =>
   new Refusal(400, 'invalid', message, { fields: { [field]: message } });
 
+/** Throws when a rule has found a problem with a field. */
+export function refuseIf(field, problem) {
+  if (problem) throw invalid(field, problem);
+}
+
 export const signedOut = () =>
   new Refusal(401, 'signed_out', 'Your sign-in has ended. Please sign in again.');
 

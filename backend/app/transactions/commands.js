@@ -2,14 +2,12 @@
 import { isDeepStrictEqual } from 'node:util';
 import { BANK_ROW_FIELDS, futureDateProblem } from '@quarterjar/rules/schemas/transactions';
 import { merchantKey } from '@quarterjar/rules/text';
-import { invalid } from '../core/errors.js';
+import { invalid, refuseIf } from '../core/errors.js';
 import { wasEverStored, write } from '../core/write.js';
+import { checkAmountCoversShares } from '../paybacks/checks.js';
 import { findTransaction, getTransaction } from './queries.js';
 
-function refuseFutureDate(date, student) {
-  const problem = futureDateProblem(date, student.today);
-  if (problem) throw invalid('date', problem);
-}
+const refuseFutureDate = (date, { today }) => refuseIf('date', futureDateProblem(date, today));
 
 function refuseBankFields(row, changes) {
   const locked = Object.keys(changes).find(
@@ -61,6 +59,8 @@ export async function editTransaction(context, student, id, changes) {
 
     const { items, ...fields } = changes;
     if (fields.date && fields.date !== row.date) refuseFutureDate(fields.date, student);
+    if (fields.amount_cents < row.amount_cents)
+      await checkAmountCoversShares(trx, id, fields.amount_cents);
     if (fields.merchant) fields.merchant_key = merchantKey(fields.merchant);
     if (fields.category) fields.category_chosen = true;
     await trx('transactions')

@@ -1,0 +1,51 @@
+/** What a meal plan may hold, for the form and the server alike. */
+import * as z from 'zod';
+import { addMonths } from '../days.js';
+import { MEAL_PLAN_UNITS } from '../meal-plan.js';
+import { cents, day, id, oneOf, record } from './fields.js';
+
+const MAX_SWIPES = 999;
+const MAX_COVERED = 200;
+
+const unit = oneOf('Unit', MEAL_PLAN_UNITS);
+
+/** An amount in each unit. */
+export const planAmount = {
+  dollars: (label) => cents(label).min(0, `${label} can’t be below zero.`),
+  swipes: (label) =>
+    z.int(`${label} must be a whole number of swipes, up to ${MAX_SWIPES}.`).min(0).max(MAX_SWIPES),
+};
+
+const planFields = {
+  expires_on: day('Expiry'),
+  weekly_allowance: planAmount
+    .dollars('The weekly amount')
+    .min(1, 'The weekly amount can’t be zero.')
+    .nullable(),
+  reset_weekday: z.int('The reset day must be from 1 (Monday) to 7 (Sunday).').min(1).max(7),
+  balance: planAmount.dollars('The balance'),
+  balance_on: day('The balance’s date'),
+  covered_ids: z
+    .array(id(), 'Covered charges must be a list.')
+    .max(MAX_COVERED, `A balance can cover at most ${MAX_COVERED} charges.`),
+  opening_balance: planAmount.dollars('The opening balance'),
+  opened_on: day('The opening date'),
+};
+
+export const newMealPlan = record({
+  ...planFields,
+  unit,
+  weekly_allowance: planFields.weekly_allowance.default(null),
+  reset_weekday: planFields.reset_weekday.default(1),
+  covered_ids: planFields.covered_ids.default([]),
+});
+
+export const mealPlanChanges = record(planFields).partial();
+
+export const newMealPlanCharge = record({ transaction_id: id('The transaction'), unit });
+
+/** The rule that depends on the student's own calendar. Returns a message, or null. */
+export function expiryProblem(expiresOn, today) {
+  if (expiresOn < today) return 'The last day can’t be in the past.';
+  return expiresOn > addMonths(today, 18) ? 'The last day must be within 18 months.' : null;
+}
