@@ -6,13 +6,14 @@
  */
 import { rowIdsOf } from './attachments.js';
 import { isSpendingCategory } from './categories.js';
-import { isWithin } from './days.js';
+import { isWithin, weekOf } from './days.js';
+import { KEPT_OUT_KINDS, keptOutIds } from './kept-out.js';
 import { groupBy } from './lists.js';
 import { sumCents } from './money.js';
 import { ownShareIn } from './splits.js';
 
 /** The kinds of record, besides transactions, that the rule reads from a book. */
-export const SPENDING_KINDS = ['splits', 'paybacks', 'meal_plan_charges'];
+export const SPENDING_KINDS = ['splits', 'paybacks', 'meal_plan_charges', ...KEPT_OUT_KINDS];
 
 /** Purchases that drew on a meal plan, which was paid for long before. */
 export const mealPlanRowIds = (book) => rowIdsOf(book.meal_plan_charges);
@@ -34,16 +35,25 @@ function charges(book, range) {
 /** The rows that make up spending in a range, or in the whole book. Refunds are negative. */
 export const spendingRows = (book, range) => charges(book, range).filter((row) => !row.pending);
 
+/** The book cut down to the whole weeks that a range touches, since bills are matched by week. */
+function weeksAround(book, range) {
+  const weeks = { from: weekOf(range.from).from, to: weekOf(range.to).to };
+  return { ...book, transactions: book.transactions.filter((row) => isWithin(row.date, weeks)) };
+}
+
 /**
- * A range's charges as the weekly limit sees them: those that `count` against it, and those still
- * `pending` that no logged entry already covers.
+ * A range's charges as the weekly limit sees them: those `counted` against it, those still
+ * `pending` that no logged entry already covers, and the spending that the student `keptOut` of it.
  */
 export function limitRows(book, range) {
   const rows = charges(book, range);
+  const keptOut = keptOutIds(range ? weeksAround(book, range) : book);
+  const limited = rows.filter((row) => !keptOut.has(row.id));
   const covered = new Set(book.transactions.map((row) => row.duplicate_of));
   return {
-    counted: rows.filter((row) => !row.pending),
-    pending: rows.filter((row) => row.pending && row.spent_cents > 0 && !covered.has(row.id)),
+    counted: limited.filter((row) => !row.pending),
+    pending: limited.filter((row) => row.pending && row.spent_cents > 0 && !covered.has(row.id)),
+    keptOut: rows.filter((row) => !row.pending && keptOut.has(row.id)),
   };
 }
 

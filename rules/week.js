@@ -11,7 +11,7 @@ export function levelOf(spentCents, limitCents) {
 /** The figures of the week that holds `today`, for a student who has set a limit. */
 export function weekFigures(book, today) {
   const range = weekOf(today);
-  const { counted, pending } = limitRows(book, range);
+  const { counted, pending, keptOut } = limitRows(book, range);
   const limitCents = book.profile.weekly_limit_cents;
   const spentCents = totalSpent(counted);
   const pendingCents = totalSpent(pending);
@@ -24,6 +24,7 @@ export function weekFigures(book, today) {
     limitCents,
     spentCents,
     pendingCents,
+    keptOutCents: totalSpent(keptOut),
     leftCents,
     safePerDayCents: Math.max(0, Math.floor((leftCents - pendingCents) / daysLeft)),
     level: levelOf(spentCents, limitCents),
