@@ -1,5 +1,6 @@
 /** What a student chose to keep out of the weekly limit: single purchases, and whole bills. */
-import { billDues } from './bills/payments.js';
+import { rowIdsOf } from './attachments.js';
+import { BIG_BILL_CATEGORIES, billDues } from './bills/payments.js';
 import { weekOf } from './days.js';
 import { groupBy } from './lists.js';
 import { withoutRepeats } from './settling.js';
@@ -19,8 +20,10 @@ function keptOutPayments(bills, transactions) {
 }
 
 /** A Set of the ids of the transactions that do not count against the weekly limit. */
-export const keptOutIds = ({ transactions, bills = [], exclusions = [] }) =>
-  new Set([
-    ...exclusions.map((exclusion) => exclusion.transaction_id),
-    ...keptOutPayments(bills, transactions).map((row) => row.id),
-  ]);
+export const keptOutIds = ({ transactions, bills = [], exclusions }) =>
+  new Set([...rowIdsOf(exclusions), ...keptOutPayments(bills, transactions).map((row) => row.id)]);
+
+/** Rent, tuition or a refund of them: one row that is larger than the whole weekly limit. */
+export const breaksLimitAlone = ({ profile }, row) =>
+  BIG_BILL_CATEGORIES.includes(row.category) &&
+  Math.abs(row.spent_cents ?? row.amount_cents) >= profile.weekly_limit_cents;

@@ -39,4 +39,8 @@ export const up = (db) =>
     call follow_transactions('exclusions');
   `);
 
-export const down = (db) => db.raw('drop table exclusions, dismissed_bills, bills');
+export const down = (db) =>
+  db.raw(`
+    drop trigger follow_with_exclusions on transactions;
+    drop table exclusions, dismissed_bills, bills;
+  `);

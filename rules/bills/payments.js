@@ -14,7 +14,7 @@ const REACH = {
 };
 
 /** Utilities swing with the season, and rent and tuition are often paid in parts. */
-const UNEVEN = ['housing', 'education'];
+export const BIG_BILL_CATEGORIES = ['housing', 'education'];
 
 /** Here an equal amount under another name is a coincidence. */
 const EVERYDAY = ['food', 'drink', 'groceries', 'shopping'];
@@ -26,13 +26,13 @@ const TELLING_CENTS = 50_00;
 
 /** Whether a charge is near enough to a bill's price to be all of it. */
 export function isAboutPrice({ amount_cents: price, category }, cents) {
-  if (!UNEVEN.includes(category)) return gapFrom(price, cents) <= 0.35;
+  if (!BIG_BILL_CATEGORIES.includes(category)) return gapFrom(price, cents) <= 0.35;
   const mayLack = Math.max(price / 10, Math.min(price * 0.6, 50_00));
   return cents >= price - mayLack && cents <= price * 2;
 }
 
 const isPart = (bill, cents) =>
-  [...UNEVEN, 'transfer'].includes(bill.category) &&
+  [...BIG_BILL_CATEGORIES, 'transfer'].includes(bill.category) &&
   cents < bill.amount_cents &&
   cents * 10 >= bill.amount_cents;
 

@@ -1,0 +1,59 @@
+/** The money that enters or leaves a student's hands, each once. */
+import { sumCents } from '../money.js';
+import { cashPaybacks } from '../paybacks.js';
+import { recordedAfter, withoutRepeats } from '../settling.js';
+import { mealPlanRowIds } from '../spending.js';
+import { foldText } from '../text.js';
+
+/** A bank says which transfers stay with the student. For their own entries, only the name can. */
+const OWN_ACCOUNT =
+  /\b(?:savings?|checking|atm|withdrawal|brokerage|credit card|(?:card|visa|amex|discover) (?:payment|bill)|(?:my|own) (?:\w+ )?accounts?)\b|^transfer$/;
+
+export const isOwnMove = (row) =>
+  row.category === 'transfer' &&
+  (row.source === 'bank' ? row.transfer_kind === 'own' : OWN_ACCOUNT.test(foldText(row.merchant)));
+
+/** The rows that moved the student's money, pending ones included. */
+export function moneyRows(book) {
+  const onMealPlan = mealPlanRowIds(book);
+  return withoutRepeats(book.transactions).filter(
+    (row) => row.currency === 'USD' && !isOwnMove(row) && !onMealPlan.has(row.id),
+  );
+}
+
+/** Those of some rows that the term's count of the money on hand could not have known of. */
+export function sinceCount(book, term, rows) {
+  const isLater = (row) => row.date >= term.counted_on && recordedAfter(row, term.counted_at);
+  const loggedBefore = new Set(
+    book.transactions
+      .filter((row) => row.duplicate_of && !isLater(row))
+      .map((row) => row.duplicate_of),
+  );
+  return rows.filter((row) => isLater(row) && !loggedBefore.has(row.id));
+}
+
+const total = (rows) => sumCents(rows, (row) => row.amount_cents);
+
+/** The money on hand now, given the money rows since the count. */
+export const balanceOf = (book, term, laterRows) =>
+  term.on_hand_cents - total(laterRows) + total(sinceCount(book, term, cashPaybacks(book)));
+
+const isSpendable = ({ type, subtype }) =>
+  type === 'depository' && ['checking', 'prepaid', 'paypal'].includes(subtype);
+
+/**
+ * Checking less card debt at the linked banks, or null when none tells its checking balance.
+ * A bank's balance leaves out what is still pending.
+ */
+export function linkedBalance(book) {
+  const accounts = (book.bank_items ?? [])
+    .flatMap((bank) => bank.accounts)
+    .filter((each) => each.balance_cents !== null && (isSpendable(each) || each.type === 'credit'));
+  if (!accounts.some(isSpendable)) return null;
+
+  const pending = book.transactions.filter(
+    (row) => row.pending && accounts.some((account) => account.id === row.account_id),
+  );
+  const held = (account) => (isSpendable(account) ? 1 : -1) * account.balance_cents;
+  return sumCents(accounts, held) - total(pending);
+}
