@@ -1,6 +1,6 @@
 /**
  * A meal plan's balance and pace. Amounts are cents for dining dollars and a count for swipes.
- * A plan holds the last balance that the student gave; purchases logged since then draw on it.
+ * A plan holds the `balances` that the student gave, one a day. Purchases draw on the last one.
  */
 import { withPurchases } from './attachments.js';
 import { addDays, daysBetween, weekdayOf } from './days.js';
@@ -8,6 +8,8 @@ import { formatShortMoney, sumCents } from './money.js';
 import { countOf } from './text.js';
 
 export const MEAL_PLAN_UNITS = ['dollars', 'swipes'];
+
+export const MAX_BALANCES = 30;
 
 /** Fewer days than this say little about a pace. */
 const DAYS_FOR_PACE = 3;
@@ -25,28 +27,39 @@ const chargesTo = (book, unit) =>
 const drawOf = ({ unit, purchase }) =>
   unit === 'dollars' ? purchase.amount_cents : Math.sign(purchase.amount_cents);
 
-/** The plan as it stands in the stretch that holds a day: its own week, or the whole term. */
-function currentStretch(plan, day) {
-  if (!plan.weekly_allowance) return { ...plan, lastDay: plan.expires_on };
+/** The part of a plan that a day falls in: the plan's own week, or the whole term. */
+function stretchAround(plan, day) {
+  const { balances, expires_on, weekly_allowance, reset_weekday } = plan;
+  if (!weekly_allowance) return { balances, firstDay: balances[0].date, lastDay: expires_on };
 
-  const firstDay = addDays(day, -((weekdayOf(day) - plan.reset_weekday + 7) % 7));
-  const refill = { balance: plan.weekly_allowance, balance_on: firstDay, covered_ids: [] };
+  const firstDay = addDays(day, -((weekdayOf(day) - reset_weekday + 7) % 7));
+  const refill = { date: addDays(firstDay, -1), amount: weekly_allowance };
   return {
-    ...plan,
-    ...(plan.balance_on < firstDay && refill),
-    opening_balance: plan.weekly_allowance,
-    opened_on: addDays(firstDay, -1),
-    lastDay: [addDays(firstDay, 6), plan.expires_on].sort()[0],
+    balances: [refill, ...balances.filter(({ date }) => date >= firstDay)],
+    firstDay,
+    lastDay: [addDays(firstDay, 6), expires_on].sort()[0],
   };
 }
 
-/** Where the use up to `knownOn` leads, if it goes on. A near miss either way is on track. */
-function outlook({ unit, opening_balance, opened_on, lastDay, weekly_allowance }, left, knownOn) {
+/** How much went in how many days. A top-up hides what was used since the balance before it. */
+function paceOf(balances) {
+  const falls = balances
+    .slice(1)
+    .map((next, index) => [balances[index], next])
+    .filter(([from, to]) => to.amount <= from.amount);
+  return {
+    used: sumCents(falls, ([from, to]) => from.amount - to.amount),
+    daysSeen: falls.reduce((days, [from, to]) => days + daysBetween(from.date, to.date), 0),
+  };
+}
+
+/** Where the pace leads from the last of the balances. A near miss either way is on track. */
+function outlook({ unit, weekly_allowance }, balances, lastDay) {
+  const { date: knownOn, amount: left } = balances.at(-1);
+  const { used, daysSeen } = paceOf(balances);
   if (left === 0) return { status: 'empty' };
-  const daysSeen = daysBetween(opened_on, knownOn);
   if (daysSeen < DAYS_FOR_PACE) return { status: 'too_soon' };
 
-  const used = Math.max(0, opening_balance - left);
   const daysToGo = daysBetween(knownOn, lastDay);
   const daysItLasts = (left * daysSeen) / used;
   const slack = weekly_allowance ? 1 : 3;
@@ -63,24 +76,26 @@ function outlook({ unit, opening_balance, opened_on, lastDay, weekly_allowance }
 
 function planFigures(book, plan, today) {
   const expired = today > plan.expires_on;
-  const stretch = currentStretch(plan, expired ? plan.expires_on : today);
+  const { balances, firstDay, lastDay } = stretchAround(plan, expired ? plan.expires_on : today);
+  const given = balances.at(-1);
   const draws = chargesTo(book, plan.unit).filter(
-    ({ id, purchase }) => purchase.date >= stretch.balance_on && !stretch.covered_ids.includes(id),
+    ({ id, purchase: { date } }) =>
+      date >= given.date && date >= firstDay && !plan.covered_ids.includes(id),
   );
-  const left = Math.max(0, stretch.balance - sumCents(draws, drawOf));
-  const figures = { plan, unit: plan.unit, left, lastDay: stretch.lastDay };
+  const left = Math.max(0, given.amount - sumCents(draws, drawOf));
+  const figures = { plan, unit: plan.unit, left, lastDay };
   if (expired) return { ...figures, daysLeft: 0, perDay: 0, status: 'expired' };
 
-  const daysLeft = daysBetween(today, stretch.lastDay) + 1;
+  const daysLeft = daysBetween(today, lastDay) + 1;
   const parts = plan.unit === 'dollars' ? 1 : 10;
   // A student who logs no purchases has told us nothing of the days since their last balance.
-  const knownOn = draws.length > 0 ? today : stretch.balance_on;
+  const knownOn = draws.length > 0 ? today : given.date;
   return {
     ...figures,
     daysLeft,
     knownOn,
     perDay: Math.floor((left * parts) / daysLeft) / parts,
-    ...outlook(stretch, left, knownOn),
+    ...outlook(plan, [...balances, { date: knownOn, amount: left }], lastDay),
   };
 }
 
@@ -94,27 +109,15 @@ export const mealPlanFigures = (book, today) =>
     (plan) => planFigures(book, plan, today),
   );
 
-/** The fields that start a plan, and its pace, from the balance that it has now. */
-export const openingReading = (book, unit, balance, today) => ({
-  balance,
-  balance_on: today,
+/**
+ * The fields that change when the student says what the balance is now. It replaces one given
+ * earlier today, so a typo leaves no mark, and it already covers the purchases logged so far.
+ */
+export const withBalance = (book, { unit, balances = [] }, amount, today) => ({
+  balances: [...balances.filter(({ date }) => date < today), { date: today, amount }].slice(
+    -MAX_BALANCES,
+  ),
   covered_ids: chargesTo(book, unit)
     .filter(({ purchase }) => purchase.date >= today)
     .map(({ id }) => id),
-  opening_balance: balance,
-  opened_on: today,
 });
-
-/**
- * The fields that change when the student gives a new balance. A rise is a top-up, which leaves
- * the pace as it was, unless it corrects a balance given the same day.
- */
-export function balanceReading(book, plan, balance, today) {
-  const reading = openingReading(book, plan.unit, balance, today);
-  if (plan.opened_on >= today) return reading;
-
-  const rise = Math.max(0, balance - planFigures(book, plan, today).left);
-  const topUp = plan.balance_on === today ? 0 : rise;
-  if (balance > plan.opening_balance + topUp) return reading;
-  return { ...reading, opened_on: plan.opened_on, opening_balance: plan.opening_balance + topUp };
-}

@@ -1,7 +1,8 @@
 /** Finds the incoming Venmo, Zelle and Cash App rows that look like a friend paying back. */
 import { isIncoming, rowIdsOf } from './attachments.js';
-import { addDays } from './days.js';
-import { newestFirst } from './lists.js';
+import { addDays, isWithin } from './days.js';
+import { groupBy, newestFirst } from './lists.js';
+import { sumCents } from './money.js';
 import { friendsIn, totalOwed } from './paybacks.js';
 import { paymentAppIn, personOf } from './peer-payments.js';
 import { foldText } from './text.js';
@@ -9,15 +10,18 @@ import { foldText } from './text.js';
 /** A friend pays at the table, and the bank may date the dinner a little later. */
 const DAYS_EARLY = 3;
 
+/** How long a payment recorded by hand may take to reach the bank. */
+const DAYS_TO_ARRIVE = 7;
+
 const roundUp = (cents, step) => Math.ceil(cents / step) * step;
 
-/** "Sam" and "Sam L." may be "Samuel Lee"; "Sam Park" is not. */
-function mayBeSamePerson(a, b) {
-  const [fewer, more] = [a, b]
-    .map((name) => foldText(name).split(' '))
-    .sort((x, y) => x.length - y.length);
-  const begins = (x, y, letters) =>
-    Math.min(x.length, y.length) >= letters && (x.startsWith(y) || y.startsWith(x));
+const wordsOf = (name) => foldText(name).split(' ');
+
+/** "Sam" and "Sam L." may be "Samuel Lee"; "Sam Park" is not. Each name is a list of words. */
+function mayBeSamePerson(...names) {
+  const [fewer, more] = names.sort((a, b) => a.length - b.length);
+  const begins = (a, b, letters) =>
+    Math.min(a.length, b.length) >= letters && (a.startsWith(b) || b.startsWith(a));
   return fewer.every((word, index) =>
     more.some((other) => word === other || begins(word, other, index === 0 ? 3 : 1)),
   );
@@ -26,32 +30,65 @@ function mayBeSamePerson(a, b) {
 const isFromPerson = (row) =>
   isIncoming(row) && (row.transfer_kind === 'peer' || Boolean(paymentAppIn(row.merchant)));
 
-/** The friends whom a row may be from, each with only the debts that it could pay. */
-function likelyPayers(row, friends) {
-  const cents = -row.amount_cents;
+/** How close a payment must be to a debt. The less its sender's name says, the closer. */
+const FITS = {
+  friend: (cents, owed) => cents <= roundUp(owed, 5_00),
+  unnamed: (cents, owed) => owed - 1 <= cents && cents <= roundUp(owed, 1_00),
+  stranger: (cents, owed) => cents === owed && cents % 1_00 > 0,
+};
+
+/** The friends whose debts a row fits, each with only the debts that it could pay. */
+function payersOf(row, friends, fits) {
   const lastDay = addDays(row.date, DAYS_EARLY);
-  const payers = friends.map((friend) => ({
-    ...friend,
-    debts: friend.debts.filter((debt) => debt.owedCents > 0 && debt.purchase.date <= lastDay),
-  }));
-
-  const sender = personOf(row.merchant);
-  const named = payers.filter((friend) => sender && mayBeSamePerson(friend.name, sender));
-  if (named.length > 0)
-    return named.filter(({ debts }) => cents <= roundUp(totalOwed(debts), 5_00));
-
-  // Only the amount is left to go by. Under a stranger's name, a round sum is no evidence.
-  const fits = (owed) =>
-    sender ? cents === owed && cents % 1_00 > 0 : owed - 1 <= cents && cents <= roundUp(owed, 1_00);
-  return payers.filter(({ debts }) =>
-    [totalOwed(debts), ...debts.map((debt) => debt.owedCents)].some(fits),
-  );
+  const isPayable = (debt) => debt.owedCents > 0 && debt.purchase.date <= lastDay;
+  const fitsRow = (owed) => fits(-row.amount_cents, owed);
+  return friends
+    .map((friend) => ({ ...friend, debts: friend.debts.filter(isPayable) }))
+    .filter(({ debts }) =>
+      [totalOwed(debts), ...debts.map((debt) => debt.owedCents)].some(fitsRow),
+    );
 }
 
-/** `{row, payers}` for each row that fits a debt and has had no answer yet, newest first. */
+/** What a friend paid by hand on each day. One payment may have settled several debts. */
+function paymentsByHand({ name, debts }) {
+  const cash = debts.flatMap((debt) => debt.paybacks).filter(({ kind }) => kind === 'cash');
+  return [...groupBy(cash, (payback) => payback.date)].map(([date, paybacks]) => ({
+    name,
+    date,
+    paybacks,
+    cents: sumCents(paybacks, (payback) => payback.amount_cents),
+  }));
+}
+
+function suggestionFor(row, friends) {
+  const sender = personOf(row.merchant);
+  const words = sender && wordsOf(sender);
+  const named = friends.filter((friend) => sender && mayBeSamePerson(friend.words, words));
+  const around = { from: addDays(row.date, -DAYS_TO_ARRIVE), to: addDays(row.date, DAYS_EARLY) };
+
+  return {
+    row,
+    payers:
+      named.length > 0
+        ? payersOf(row, named, FITS.friend)
+        : payersOf(row, friends, sender ? FITS.stranger : FITS.unnamed),
+    recorded: (sender ? named : friends)
+      .flatMap((friend) => friend.byHand)
+      .find(({ cents, date }) => cents === -row.amount_cents && isWithin(date, around)),
+  };
+}
+
+/**
+ * The rows that may be paybacks and have had no answer yet, newest first. Each comes with the
+ * `payers` whose debts it fits, and any payment `recorded` by hand that it may be the bank's side of.
+ */
 export function suggestedPaybacks(book) {
-  const friends = friendsIn(book);
-  if (totalOwed(friends) === 0) return [];
+  const friends = friendsIn(book).map((friend) => ({
+    ...friend,
+    words: wordsOf(friend.name),
+    byHand: paymentsByHand(friend),
+  }));
+  if (friends.length === 0) return [];
 
   const answered = new Set([
     ...rowIdsOf(book.paybacks),
@@ -65,6 +102,6 @@ export function suggestedPaybacks(book) {
   return book.transactions
     .filter((row) => isFromPerson(row) && !answered.has(row.id))
     .sort(newestFirst)
-    .map((row) => ({ row, payers: likelyPayers(row, friends) }))
-    .filter(({ payers }) => payers.length > 0);
+    .map((row) => suggestionFor(row, friends))
+    .filter(({ payers, recorded }) => payers.length > 0 || recorded);
 }

@@ -12,13 +12,10 @@ export const up = (db) =>
       -- Null for a plan that has to last the term.
       weekly_allowance integer check (weekly_allowance > 0),
       reset_weekday smallint not null check (reset_weekday between 1 and 7),
-      -- The last balance that the student gave, and that day's charges that it already reflects.
-      balance integer not null check (balance >= 0),
-      balance_on date not null,
+      -- What the student said the balance was, oldest first. Each is {date, amount}.
+      balances jsonb[] not null,
+      -- The charges on the last balance's day that it already reflects.
       covered_ids uuid[] not null,
-      -- Where the pace is measured from. Top-ups raise the opening balance.
-      opening_balance integer not null,
-      opened_on date not null,
       created_at timestamptz(3) not null,
       unique (user_id, unit)
     );

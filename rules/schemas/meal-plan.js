@@ -1,7 +1,7 @@
 /** What a meal plan may hold, for the form and the server alike. */
 import * as z from 'zod';
 import { addMonths } from '../days.js';
-import { MEAL_PLAN_UNITS } from '../meal-plan.js';
+import { MAX_BALANCES, MEAL_PLAN_UNITS } from '../meal-plan.js';
 import { cents, day, id, oneOf, record } from './fields.js';
 
 const MAX_SWIPES = 999;
@@ -16,6 +16,18 @@ export const planAmount = {
     z.int(`${label} must be a whole number of swipes, up to ${MAX_SWIPES}.`).min(0).max(MAX_SWIPES),
 };
 
+const balances = z
+  .array(
+    record({ date: day(), amount: planAmount.dollars('The balance') }),
+    `Balances must be a list of 1 to ${MAX_BALANCES}.`,
+  )
+  .min(1)
+  .max(MAX_BALANCES)
+  .refine(
+    (list) => list.slice(1).every(({ date }, index) => date > list[index].date),
+    'Balances must be in order, one a day.',
+  );
+
 const planFields = {
   expires_on: day('Expiry'),
   weekly_allowance: planAmount
@@ -23,13 +35,10 @@ const planFields = {
     .min(1, 'The weekly amount can’t be zero.')
     .nullable(),
   reset_weekday: z.int('The reset day must be from 1 (Monday) to 7 (Sunday).').min(1).max(7),
-  balance: planAmount.dollars('The balance'),
-  balance_on: day('The balance’s date'),
+  balances,
   covered_ids: z
     .array(id(), 'Covered charges must be a list.')
     .max(MAX_COVERED, `A balance can cover at most ${MAX_COVERED} charges.`),
-  opening_balance: planAmount.dollars('The opening balance'),
-  opened_on: day('The opening date'),
 };
 
 export const newMealPlan = record({

@@ -18,10 +18,9 @@ const plans = resource({
   create: newMealPlan,
   update: mealPlanChanges,
   onePer: 'unit',
-  check({ student: { today } }, { expires_on, balance_on, opened_on }) {
+  check({ student: { today } }, { expires_on, balances }) {
     if (expires_on) refuseIf('expires_on', expiryProblem(expires_on, today));
-    refuseIf('balance_on', futureDateProblem(balance_on, today));
-    refuseIf('opened_on', futureDateProblem(opened_on, today));
+    if (balances) refuseIf('balances', futureDateProblem(balances.at(-1).date, today));
   },
 });
 

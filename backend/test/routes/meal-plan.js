@@ -1,15 +1,12 @@
 import { TODAY } from '../support/server.js';
 
-export const planFields = {
+const planFields = {
   unit: 'swipes',
   expires_on: '2026-12-11',
   weekly_allowance: 14,
   reset_weekday: 1,
-  balance: 9,
-  balance_on: TODAY,
+  balances: [{ date: TODAY, amount: 9 }],
   covered_ids: [],
-  opening_balance: 9,
-  opened_on: TODAY,
 };
 
 const aPlan = (student) => student.post('/meal-plan', planFields);
@@ -26,7 +23,7 @@ export const examples = {
   'POST /meal-plan': () => ({ body: planFields }),
   'PATCH /meal-plan/:id': async (student) => {
     const { unit, ...changes } = planFields;
-    return { ...(await aPlan(student)), body: { ...changes, balance: 8 } };
+    return { ...(await aPlan(student)), body: { ...changes, weekly_allowance: 19 } };
   },
   'DELETE /meal-plan/:id': aPlan,
   'GET /meal-plan-charges': aCharge,
