@@ -1,0 +1,69 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { toAccount, toBankRow } from '../app/banks/plaid-rows.js';
+
+function filed(code, amount, name = 'SOMEWHERE') {
+  const [primary] = code?.split(':') ?? [];
+  const personal_finance_category = code && { primary, detailed: code.replace(':', '_') };
+  const row = toBankRow({ name, amount, personal_finance_category });
+  return [row.bank_category, row.transfer_kind].filter(Boolean).join(' ');
+}
+
+test('money out is filed by its detailed code, then its primary, then as other', () => {
+  for (const [code, expected, name] of [
+    ['FOOD_AND_DRINK:COFFEE', 'drink'],
+    ['FOOD_AND_DRINK:GROCERIES', 'groceries'],
+    ['FOOD_AND_DRINK:A_NEW_CODE', 'food'],
+    ['A_NEW_PRIMARY:CODE', 'other'],
+    [null, 'other'],
+    ['GENERAL_SERVICES:EDUCATION', 'education'],
+    ['RENT_AND_UTILITIES:RENT', 'housing'],
+    ['RENT_AND_UTILITIES:RENT', 'housing peer', 'ZELLE TO OAK APARTMENTS'],
+    ['LOAN_PAYMENTS:CREDIT_CARD_PAYMENT', 'transfer own'],
+    ['LOAN_PAYMENTS:BNPL', 'shopping'],
+    ['TRANSFER_OUT:WITHDRAWAL', 'transfer own'],
+    ['TRANSFER_OUT:ACCOUNT_TRANSFER', 'transfer peer', 'VENMO PAYMENT'],
+    ['TRANSFER_OUT:TRANSFER_OUT_FROM_APPS', 'transfer peer'],
+    [null, 'transfer peer', 'CASH APP*SAM LEE'],
+    ['BANK_FEES:INSUFFICIENT_FUNDS', 'other', 'RETURNED ITEM FEE VENMO'],
+  ]) {
+    assert.equal(filed(code, 10, name), expected, code);
+  }
+});
+
+test('money in lowers spending only when it is a refund', () => {
+  for (const [code, expected, name] of [
+    ['GENERAL_MERCHANDISE:ELECTRONICS', 'shopping'],
+    ['GENERAL_MERCHANDISE:BOOKSTORES_AND_NEWSSTANDS', 'education'],
+    ['BANK_FEES:OVERDRAFT_FEES', 'other'],
+    ['GENERAL_SERVICES:EDUCATION', 'income'],
+    ['GOVERNMENT_AND_NON_PROFIT:TAX_PAYMENT', 'income'],
+    ['RENT_AND_UTILITIES:RENT', 'income'],
+    ['FOOD_AND_DRINK:COFFEE', 'income', 'PEETS PAYROLL'],
+    ['FOOD_AND_DRINK:RESTAURANT', 'transfer peer', 'ZELLE FROM SAM LEE'],
+    ['OTHER:OTHER', 'income'],
+    [null, 'income'],
+    ['LOAN_DISBURSEMENTS:STUDENT', 'transfer'],
+    ['TRANSFER_IN:CASH_ADVANCES_AND_LOANS', 'transfer'],
+    ['TRANSFER_IN:DEPOSIT', 'transfer', 'MOBILE CHECK DEPOSIT'],
+    ['TRANSFER_IN:DEPOSIT', 'transfer own', 'ATM CASH DEPOSIT'],
+    ['LOAN_PAYMENTS:OTHER_PAYMENT', 'transfer own'],
+  ]) {
+    assert.equal(filed(code, -10, name), expected, code);
+  }
+});
+
+test('amounts become exact cents, and halves round away from zero', () => {
+  const centsOf = (amount) => toBankRow({ amount }).amount_cents;
+  fc.assert(
+    fc.property(fc.integer(), (cents) => centsOf(cents / 100) === cents),
+    { seed: 1 },
+  );
+  assert.deepEqual([1.005, -1.005, 0.004].map(centsOf), [101, -101, 0]);
+});
+
+test('a balance in another currency is not offered as dollars', () => {
+  const balances = { current: 900, iso_currency_code: 'CAD' };
+  assert.equal(toAccount({ balances }).balance_cents, null);
+});
