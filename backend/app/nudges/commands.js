@@ -11,7 +11,7 @@ import { nudgeMayBeDue, nudgesOf } from './queries.js';
 export async function recordNudges(context, scope) {
   const { trx, student } = scope;
   const range = weekOf(student.today);
-  if (!student.nudges_on || !(await nudgeMayBeDue(scope, range))) return;
+  if (scope.moreToCome || !student.nudges_on || !(await nudgeMayBeDue(scope, range))) return;
 
   const book = await loadBook(context, scope, { range, kinds: ['budgets', ...SPENDING_KINDS] });
   const due = nudgesDue(book, student.today);
