@@ -54,9 +54,8 @@ export function spreadPayment(debts, cents) {
   return parts;
 }
 
-/** How much of an incoming row no payback has claimed yet. */
-export const unclaimedCents = (row, paybacks = []) =>
-  -row.amount_cents -
+/** How much of an incoming row has gone to paybacks. */
+export const claimedCents = (row, paybacks) =>
   sumCents(paybacks, (each) => (each.transaction_id === row.id ? each.amount_cents : 0));
 
 /** Money that reached the student with no transaction to show for it. */

@@ -77,9 +77,9 @@ test('a dinner is split, paid back in parts and partly written off', async () =>
 
 test('nudges count only the student’s share, until a write-off', async () => {
   const student = await server.signUp();
-  const split = await splitWith(student, await student.buy(DINNER), { Maya: 40_00 });
   await student.post('/budgets', { category: 'food', weekly_cents: 20_00 });
-  await student.buy({ category: 'food' });
+  const dinner = await student.buy({ ...DINNER, more_to_come: true });
+  const split = await splitWith(student, dinner, { Maya: 40_00 });
   assert.deepEqual(await student.list('/nudges'), []);
 
   await payBack(student, split, 'Maya', { ...cash(40_00), kind: 'write_off' });
@@ -105,6 +105,7 @@ test('a split or payback that doesn’t add up is refused, and changes nothing',
     [() => splitWith(student, dinner, { Ana: null }), /Maya has settled some/],
     [() => splitWith(student, venmo, { Ana: null }), /Only money spent/],
     [() => student.patch(`/transactions/${dinner.id}`, { amount_cents: 39_99 }), /up to \$40.00/],
+    [() => student.patch(`/transactions/${venmo.id}`, { amount_cents: -7_99 }), /\$8.00 of this/],
     [() => payBack(student, split, 'Maya', cash(12_01)), /Maya owes only \$12.00/],
     [() => payBack(student, split, 'Sam', transfer(venmo, 2_01)), /Only \$2.00 of that payment/],
     [() => payBack(student, split, 'Sam', transfer(dinner, 1_00)), /Only money received/],

@@ -1,7 +1,7 @@
 /** What a split and a payback may hold, for the forms and the server alike. */
 import * as z from 'zod';
 import { formatMoney } from '../money.js';
-import { friendKey } from '../paybacks.js';
+import { claimedCents, friendKey } from '../paybacks.js';
 import { fixedCents } from '../splits.js';
 import { day, id, oneOf, positiveCents, record, requiredText } from './fields.js';
 
@@ -75,4 +75,11 @@ export function droppedFriendProblem(debts, list) {
   return dropped
     ? `${dropped.friend} has settled some of this. Undo that in Owed to you first.`
     : null;
+}
+
+/** A message when an edit leaves a row smaller than the paybacks that came from it, or null. */
+export function shrunkenPaybackProblem(row, paybacks) {
+  const claimed = claimedCents(row, paybacks);
+  if (claimed <= Math.max(0, -row.amount_cents)) return null;
+  return `${formatMoney(claimed)} of this is a payback. Choose again who it’s from.`;
 }

@@ -1,7 +1,7 @@
 /** What a student's own entry may hold, for the editor and the server alike. */
 import * as z from 'zod';
 import { ENTRY_SOURCES } from '../categories.js';
-import { category, cents, day, id, oneOf, record, requiredText, text } from './fields.js';
+import { category, cents, day, flag, id, oneOf, record, requiredText, text } from './fields.js';
 
 export const MAX_ITEMS = 200;
 export const MAX_NOTE_LENGTH = 2000;
@@ -30,15 +30,19 @@ export const entryFields = {
   items: lineItems(),
 };
 
+/** Set when a split or the like follows at once, so that no nudge is sent for the whole amount. */
+const more_to_come = flag('More to come').optional();
+
 export const newEntry = record({
   ...entryFields,
+  more_to_come,
   id: id(),
   source: oneOf('Source', ENTRY_SOURCES).default('manual'),
   note: entryFields.note.default(''),
   items: entryFields.items.default([]),
 });
 
-export const entryChanges = record(entryFields).partial();
+export const entryChanges = record({ ...entryFields, more_to_come }).partial();
 
 /** The one rule that depends on the student's own calendar. Returns a message, or null. */
 export const futureDateProblem = (date, today) =>

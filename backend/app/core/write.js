@@ -5,8 +5,9 @@ import { STUDENT_COLUMNS, toStudent } from './student.js';
 /**
  * Runs `work({trx, student})` in one transaction. Raising the revision locks the student's profile,
  * so their writes take turns and commit in revision order. Never call an outside service in `work`.
+ * With `moreToCome`, the student's figures are not final until the write that follows.
  */
-export async function write(context, studentId, work) {
+export async function write(context, studentId, work, { moreToCome } = {}) {
   const { db, clock, features, live } = context;
 
   const result = await db.transaction(async (trx) => {
@@ -16,7 +17,7 @@ export async function write(context, studentId, work) {
       .returning(STUDENT_COLUMNS);
     if (!row) throw signedOut();
 
-    const scope = { trx, student: toStudent(row, clock) };
+    const scope = { trx, student: toStudent(row, clock), moreToCome };
     const outcome = await work(scope);
     for (const feature of features) await feature.afterWrite?.(context, scope);
     return outcome;

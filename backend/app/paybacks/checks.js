@@ -1,11 +1,12 @@
 /** What the server refuses of a split or a payback, given what it already holds. */
 import { isIncoming, isPurchase } from '@quarterjar/rules/attachments';
 import { formatMoney } from '@quarterjar/rules/money';
-import { unclaimedCents } from '@quarterjar/rules/paybacks';
+import { claimedCents } from '@quarterjar/rules/paybacks';
 import {
   droppedFriendProblem,
   overpaymentProblem,
   sharesProblem,
+  shrunkenPaybackProblem,
 } from '@quarterjar/rules/schemas/paybacks';
 import { futureDateProblem } from '@quarterjar/rules/schemas/transactions';
 import { debtsOfSplit } from '@quarterjar/rules/splits';
@@ -25,10 +26,12 @@ export async function checkSplit(purchase, { shares }, { trx }, existing) {
   refuseIf('shares', droppedFriendProblem(await storedDebts(trx, existing, purchase), shares));
 }
 
-/** For an edit to a purchase's amount. */
-export async function checkAmountCoversShares(trx, transactionId, amountCents) {
-  const split = await trx('splits').where({ transaction_id: transactionId }).first('shares');
-  if (split) refuseIf('amount_cents', sharesProblem(split.shares, amountCents));
+/** An edited row must still cover its friends' shares, or the paybacks that came from it. */
+export async function checkEditedAmount(trx, row) {
+  const ofRow = (table) => trx(table).where({ transaction_id: row.id });
+  const split = await ofRow('splits').first();
+  if (split) refuseIf('amount_cents', sharesProblem(split.shares, row.amount_cents));
+  refuseIf('amount_cents', shrunkenPaybackProblem(row, await ofRow('paybacks')));
 }
 
 async function checkIncomingRow({ trx, student }, { transaction_id, amount_cents }) {
@@ -36,7 +39,8 @@ async function checkIncomingRow({ trx, student }, { transaction_id, amount_cents
   if (!isIncoming(row)) {
     throw invalid('transaction_id', 'Only money received in dollars can be a payback.');
   }
-  const unclaimed = unclaimedCents(row, await trx('paybacks').where({ transaction_id }));
+  const unclaimed =
+    -row.amount_cents - claimedCents(row, await trx('paybacks').where({ transaction_id }));
   if (amount_cents > unclaimed) {
     throw invalid('amount_cents', `Only ${formatMoney(unclaimed)} of that payment is left to use.`);
   }

@@ -4,7 +4,7 @@ import { BANK_ROW_FIELDS, futureDateProblem } from '@quarterjar/rules/schemas/tr
 import { merchantKey } from '@quarterjar/rules/text';
 import { invalid, refuseIf } from '../core/errors.js';
 import { wasEverStored, write } from '../core/write.js';
-import { checkAmountCoversShares } from '../paybacks/checks.js';
+import { checkEditedAmount } from '../paybacks/checks.js';
 import { findTransaction, getTransaction } from './queries.js';
 
 const refuseFutureDate = (date, { today }) => refuseIf('date', futureDateProblem(date, today));
@@ -34,8 +34,8 @@ export async function addItems(trx, transactionId, items) {
 const current = async ({ db }, student, id) =>
   (await findTransaction(db, student, id)) ?? { id, deleted: true };
 
-export async function addTransaction(context, student, { items, ...entry }) {
-  await write(context, student.id, async (scope) => {
+export async function addTransaction(context, student, { items, more_to_come, ...entry }) {
+  async function insert(scope) {
     if (await wasEverStored(scope, 'transactions', entry.id)) return;
     refuseFutureDate(entry.date, scope.student);
 
@@ -48,19 +48,20 @@ export async function addTransaction(context, student, { items, ...entry }) {
       updated_at: now,
     });
     await addItems(scope.trx, entry.id, items);
-  });
+  }
+
+  await write(context, student.id, insert, { moreToCome: more_to_come });
   return current(context, student, entry.id);
 }
 
-export async function editTransaction(context, student, id, changes) {
-  await write(context, student.id, async ({ trx }) => {
+export async function editTransaction(context, student, id, { more_to_come, ...changes }) {
+  async function update({ trx }) {
     const row = await getTransaction(trx, student, id);
     if (row.source === 'bank') refuseBankFields(row, changes);
 
     const { items, ...fields } = changes;
     if (fields.date && fields.date !== row.date) refuseFutureDate(fields.date, student);
-    if (fields.amount_cents < row.amount_cents)
-      await checkAmountCoversShares(trx, id, fields.amount_cents);
+    if (fields.amount_cents && !more_to_come) await checkEditedAmount(trx, { ...row, ...fields });
     if (fields.merchant) fields.merchant_key = merchantKey(fields.merchant);
     if (fields.category) fields.category_chosen = true;
     await trx('transactions')
@@ -71,7 +72,9 @@ export async function editTransaction(context, student, id, changes) {
       await trx('line_items').where({ transaction_id: id }).delete();
       await addItems(trx, id, items);
     }
-  });
+  }
+
+  await write(context, student.id, update, { moreToCome: more_to_come });
   return current(context, student, id);
 }
 
