@@ -84,9 +84,9 @@ export async function storeUpdate(context, scope, bankId, update) {
   const accounts = await trx('bank_accounts').where({ bank_item_id: bankId });
   const accountIds = new Map(accounts.map((account) => [account.external_id, account.id]));
   const incoming = update.rows.map((row) => ({
-    ...row,
     account_id: accountIds.get(row.external_account_id),
     merchant_key: merchantKey(row.merchant),
+    ...row,
   }));
 
   const stored = await rowsInQuestion(scope, update);
@@ -97,7 +97,7 @@ export async function storeUpdate(context, scope, bankId, update) {
   await trx.raw(UPSERT, {
     studentId: student.id,
     now: context.clock.now(),
-    rows: JSON.stringify(incoming.map((row) => ({ ...row, id: identities.get(row)?.id }))),
+    rows: JSON.stringify(incoming.map((row) => ({ id: identities.get(row)?.id, ...row }))),
   });
   await refile(scope, (query) => query.whereIn('id', touchedIds(scope, 'transactions')));
   await remergeEntries(

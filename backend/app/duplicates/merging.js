@@ -1,21 +1,10 @@
 /**
  * A merged entry hides behind its bank row, which takes over all that the student put on it. If the
- * bank row goes, the entry takes it all back.
+ * bank row goes, the entry takes it all back. Receipt images and splits follow `merged_into` by a
+ * trigger, so it must be cleared before the bank row is deleted.
  */
 import { MAX_NOTE_LENGTH } from '@quarterjar/rules/schemas/transactions';
 import { isAnyOf } from '../core/database.js';
-
-/** A feature lists what hangs on a purchase in `followsPurchase`, as "table" or "table.column". */
-async function moveAttachments({ features }, trx, from, to) {
-  const places = ['line_items', ...features.flatMap((feature) => feature.followsPurchase ?? [])];
-  for (const place of places) {
-    const [table, column = 'transaction_id'] = place.split('.');
-    await trx(table)
-      .where(column, from.id)
-      .whereNotExists(trx(table).where(column, to.id))
-      .update(column, to.id);
-  }
-}
 
 async function handOver(context, trx, from, to, note) {
   const update = ({ id }, fields) =>
@@ -24,7 +13,7 @@ async function handOver(context, trx, from, to, note) {
       .update({ ...fields, updated_at: context.clock.now() });
   const receiptMoves = from.receipt_image_path && !to.receipt_image_path;
 
-  await moveAttachments(context, trx, from, to);
+  await trx('line_items').where({ transaction_id: from.id }).update({ transaction_id: to.id });
   await update(from, { note: '', ...(receiptMoves && { receipt_image_path: null }) });
   await update(to, {
     category: from.category,

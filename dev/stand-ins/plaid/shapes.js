@@ -30,7 +30,8 @@ export const removedTransaction = (item, row) => ({
 });
 
 export const transaction = (item, { id, account, code, pending_id, ...fields }) => ({
-  ...removedTransaction(item, { id, account }),
+  transaction_id: transactionId(item, id),
+  account_id: accountId(item, account),
   pending_transaction_id: pending_id ? transactionId(item, pending_id) : null,
   personal_finance_category: code
     ? { primary: PRIMARY.exec(code)[0], detailed: code, confidence_level: 'HIGH', version: 'v2' }
