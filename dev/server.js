@@ -3,12 +3,13 @@ import { pino } from 'pino';
 import { startApp } from '../backend/app/index.js';
 import { createGateways } from '../backend/gateways/index.js';
 import { readSettings } from '../backend/settings.js';
+import { OCR_MODELS } from './ocr-models.js';
 import { startLanguage } from './stand-ins/language.js';
 import { startMailbox } from './stand-ins/mailbox.js';
 import { startPlaid } from './stand-ins/plaid/index.js';
 import { startSpeech } from './stand-ins/speech.js';
 
-const DEV_SETTINGS = { TOKEN_KEY: btoa('only for development and testing') };
+const DEV_SETTINGS = { TOKEN_KEY: btoa('only for development and testing'), OCR_MODELS };
 
 /** Each stand-in, with the setting that names the real service instead. */
 const STAND_INS = {

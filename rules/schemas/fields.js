@@ -43,11 +43,11 @@ export const positiveCents = (label, max) =>
   cents(label, max).min(1, `${label} must be more than $0.`);
 
 /** A form's text field of dollars, read into cents and then held to a cents schema. */
-export const typedDollars = (centsSchema) =>
+export const typedDollars = (centsSchema, parse = parseDollars) =>
   z
     .string()
     .transform((typed, context) => {
-      const read = parseDollars(typed);
+      const read = parse(typed);
       if (read.problem) context.addIssue(read.problem);
       return read.cents;
     })
