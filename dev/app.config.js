@@ -1,0 +1,1 @@
+export { default } from '../mobile/app.config.js';

@@ -1,0 +1,17 @@
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { BillsCard } from '../bills/BillsCard';
+import { MealPlanCard } from '../meal-plan/MealPlanCard';
+import { PaybacksCard } from '../paybacks/PaybacksCard';
+import { RunwayCard } from '../term/RunwayCard';
+
+export const BudgetsScreen = () => (
+  <Screen title="Budgets & goals">
+    <RunwayCard />
+    <Section title="Student life">
+      <BillsCard />
+      <PaybacksCard />
+      <MealPlanCard />
+    </Section>
+  </Screen>
+);

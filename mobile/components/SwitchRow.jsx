@@ -1,0 +1,24 @@
+import { Switch } from 'react-native';
+import { useColors } from '../hooks/theme';
+import { ListRow } from './ListRow';
+
+/** A row with an on/off switch. */
+export function SwitchRow({ value, onChange, disabled, ...row }) {
+  const colors = useColors();
+  return (
+    <ListRow
+      {...row}
+      trailing={
+        <Switch
+          aria-label={row.title}
+          value={value}
+          disabled={disabled}
+          trackColor={{ true: colors.leaf, false: colors.placeholder }}
+          thumbColor={colors.raised}
+          activeThumbColor={colors.raised}
+          onValueChange={onChange}
+        />
+      }
+    />
+  );
+}
