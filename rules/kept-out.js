@@ -26,4 +26,4 @@ export const keptOutIds = ({ transactions, bills = [], exclusions }) =>
 /** Rent, tuition or a refund of them: one row that is larger than the whole weekly limit. */
 export const breaksLimitAlone = ({ profile }, row) =>
   BIG_BILL_CATEGORIES.includes(row.category) &&
-  Math.abs(row.spent_cents ?? row.amount_cents) >= profile.weekly_limit_cents;
+  Math.abs(row.spent_cents ?? row.amount_cents) >= (profile.weekly_limit_cents ?? Infinity);

@@ -17,7 +17,7 @@ const REACH = {
 export const BIG_BILL_CATEGORIES = ['housing', 'education'];
 
 /** Here an equal amount under another name is a coincidence. */
-const EVERYDAY = ['food', 'drink', 'groceries', 'shopping'];
+export const EVERYDAY_CATEGORIES = ['food', 'drink', 'groceries', 'shopping'];
 
 /** Rent by Zelle or by check arrives in one of these. */
 const UNFILED = ['transfer', 'other'];
@@ -38,7 +38,7 @@ const isPart = (bill, cents) =>
 
 const goesByAnotherName = (bill, row) =>
   row.amount_cents === bill.amount_cents &&
-  !EVERYDAY.includes(row.category) &&
+  !EVERYDAY_CATEGORIES.includes(row.category) &&
   (UNFILED.includes(row.category)
     ? bill.amount_cents >= TELLING_CENTS
     : row.category === bill.category);

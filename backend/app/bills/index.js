@@ -1,7 +1,9 @@
 /** Bills and subscriptions: those a student confirmed or dismissed, and those found for them. */
 import { billChanges, dismissedBill, newBill } from '@quarterjar/rules/schemas/bills';
+import { wholeList } from '../core/paging.js';
 import { resource } from '../core/resource.js';
 import { admitBill } from './commands.js';
+import { suggestBills } from './queries.js';
 
 const confirmed = resource({
   path: '/bills',
@@ -20,6 +22,13 @@ const dismissed = resource({
 });
 
 export const bills = {
-  routes: [...confirmed.routes, ...dismissed.routes],
+  routes: [
+    ...confirmed.routes,
+    ...dismissed.routes,
+    {
+      route: 'GET /bills/suggestions',
+      handle: async ({ db }, { student }) => wholeList(await suggestBills(db, student)),
+    },
+  ],
   records: { ...confirmed.records, ...dismissed.records },
 };

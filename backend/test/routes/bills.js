@@ -21,6 +21,7 @@ const anExclusion = async (student) => idOf(student.post('/exclusions', await pu
 
 export const examples = {
   'GET /bills': aBill,
+  'GET /bills/suggestions': aBill,
   'POST /bills': () => ({ body: { ...bill, id: randomUUID() } }),
   'PATCH /bills/:id': async (student) => ({
     ...(await aBill(student)),
