@@ -1,9 +1,7 @@
 /** The language model: any server with `/chat/completions`. */
 import { connectModelServer } from './model-server.js';
 
-/** Returns null when no address is set, because there is no default vendor. */
 export function createLanguage({ LLM_URL, LLM_MODEL, LLM_KEY, SERVICE_TIMEOUT_MS }) {
-  if (!LLM_URL) return null;
   const call = connectModelServer('language', {
     url: LLM_URL,
     key: LLM_KEY,

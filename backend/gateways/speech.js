@@ -1,9 +1,7 @@
 /** Speech to text: any server with `/audio/transcriptions`. */
 import { connectModelServer } from './model-server.js';
 
-/** Returns null when no address is set, because there is no default vendor. */
 export function createSpeech({ SPEECH_URL, SPEECH_MODEL, SPEECH_KEY, SERVICE_TIMEOUT_MS }) {
-  if (!SPEECH_URL) return null;
   const call = connectModelServer('speech', {
     url: SPEECH_URL,
     key: SPEECH_KEY,

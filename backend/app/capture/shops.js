@@ -11,7 +11,7 @@ export const CHAINS = labelled({
     Krispy Kreme, Little Caesars, McDonald's, Mendocino Farms, MOD Pizza, Noah's, Olive Garden,
     Panda, Panda Express, Panera, Panera Bread, Papa John's, Pizza Hut, Popeyes, Postmates, Qdoba,
     Raising Cane's, Round Table, Rubio's, Salt & Straw, Shake Shack, Sonic, Subway, Sweetgreen,
-    Taco Bell, TGI Fridays, Uber Eats, Wendy's, Wingstop, Yogurtland, 85 Degrees, 85°C`,
+    Taco Bell, TGI Fridays, Uber Eats, Wendy's, Wingstop, Yogurtland, 85 Degrees, 85C, 85C Bakery`,
   drink: `BevMo, Blue Bottle, Boba Guys, Coffee Bean, Ding Tea, Dunkin, Dunkin Donuts, Dutch Bros,
     Gong Cha, Happy Lemon, Jamba, Jamba Juice, Kung Fu Tea, Peet's, Philz, Sharetea, Starbucks,
     Tea Time, Tpumps, 7 Leaves`,

@@ -1,0 +1,50 @@
+/** Reads a spoken purchase. The passes run in order, and each sees what the earlier ones claimed. */
+import { claimCorrections } from './corrections.js';
+import { chooseDay, claimDays } from './dates.js';
+import { isPurchase } from './intent.js';
+import { findItems } from './items.js';
+import { claimShops } from './known-shops.js';
+import { claimMerchant } from './merchant.js';
+import { claimPrices } from './prices.js';
+import { settleScale } from './scale.js';
+import { addUp } from './total.js';
+import { toWords } from './words.js';
+
+const NOTHING = {
+  merchant: null,
+  amount_cents: null,
+  date: null,
+  items: [],
+  doubts: ['merchant', 'amount_cents', 'items'],
+};
+
+/** Returns a reading, as `draftFrom` takes it. `ownMerchants` are names from the student's history. */
+export function readSpokenPurchase(transcript, { today, ownMerchants = [] }) {
+  const words = toWords(transcript);
+  const shops = claimShops(words, ownMerchants);
+  const days = claimDays(words);
+  claimCorrections(words);
+  const prices = claimPrices(words);
+  const merchant = claimMerchant(words, shops);
+  const items = findItems(words);
+  const total = addUp(words, settleScale(words, prices, { merchant, items }), items);
+
+  const amounts = [total, ...prices]
+    .flatMap(({ cents, orCents }) => [cents, orCents])
+    .filter(Boolean);
+  const heard = { source: 'voice', transcript, amounts };
+  if (!isPurchase(words, { prices, merchant })) return { ...heard, ...NOTHING };
+
+  const doubts = [
+    !merchant?.sure && 'merchant',
+    !(total.cents && total.sure) && 'amount_cents',
+  ].filter(Boolean);
+  return {
+    ...heard,
+    merchant: merchant?.name ?? null,
+    amount_cents: total.cents,
+    date: chooseDay(words, days, today),
+    items: total.items,
+    doubts: doubts.length > 0 ? [...doubts, 'items'] : [],
+  };
+}

@@ -1,0 +1,61 @@
+/** What was bought: the nouns that are left once every other pass has claimed its words. */
+import { capitalize } from '@quarterjar/rules/text';
+import nlp from 'compromise';
+import { isCorrection, isDenied } from './corrections.js';
+import { ARTICLE, isGoods, isNumber } from './grammar.js';
+import { nounPhrases } from './noun-phrases.js';
+import { anywhere, comesAfter, ending, exactly, has, starting, textOf, wordsIn } from './spans.js';
+
+// These say what kind of purchase it was, or how it was paid, and name no line of it.
+const NO_ITEM = ending`
+  breakfast|brunch|lunch|dinner|groceries|^food|^meal|takeout|delivery|rent|shopping|stuff|things?|something
+  |ride|place|trip|run|order|purchase|expense|subscription|premium|^bill|^check|price|money|cash|change
+  |^card|credit card|debit card|debit|credit|venmo|tip|tax|shipping|^fees?|discount|coupon|sale|share|^half|part
+  |campus|downtown|online|class|school|work|way|time|day|night|week|month|^flat|^piece|^pop|people|ways
+  |friends?|roommates?|mom|dad|sister|brother|girlfriend|boyfriend|everyone|everything`;
+
+const ASIDE = ending`(?:at|from|to|in|into|with|by|near|after|before|during|between|via|using|was|is|were)(?: ${ARTICLE})?`;
+const PURPOSE = ending`(?:for|on)(?: ${ARTICLE})?`;
+const PRICED = ending`<price>(?: ,)? (?:for|on)(?: ${ARTICLE})?`;
+const COUNTED = ending`an?|some|got|bought|grabbed|ordered`;
+const SIZE = starting`\d+ (?:pack|piece|count|ounce|oz|pound|lb|liter|inch|foot|day|month|hour)`;
+const HEADING = exactly`coffee|boba|drinks|snacks|dessert|clothes|(?:school )?supplies|toiletries`;
+
+/** Out of context the library takes "paint" for a verb, so only what can't be a thing is ruled out. */
+const mayBeThing = (text) => !nlp(text).has('(#Adjective|#Adverb|#PastTense|#Expression)$');
+
+function isItem(words, span, earlier) {
+  const said = wordsIn(words, span);
+  const after = (cue) => comesAfter(words, span, cue);
+  if (has(said, NO_ITEM) || said.every(({ key }) => /^\d/.test(key)) || isDenied(words, span))
+    return false;
+  if (after(ASIDE)) return said.some(isGoods) && after(ending`was(?: ${ARTICLE})?`);
+  // "Snacks for the party", but "five dollars for a latte".
+  if (after(PURPOSE) && earlier.length > 0) return after(PRICED) && said.some(isGoods);
+  return said.some(isGoods) || after(COUNTED) || after(PURPOSE) || mayBeThing(textOf(words, span));
+}
+
+function toItem(words, span) {
+  const said = wordsIn(words, span);
+  const counted = isNumber(said[0]) && said[0].key < 1000 && !has(said, SIZE);
+  const name = textOf(words, { ...span, from: span.from + Number(counted) });
+  return { ...span, name: capitalize(name), qty: counted ? Number(said[0].key) : 1 };
+}
+
+/** In "Coffee at Campus Café, one latte", the coffee is the latte. */
+const isHeading = (words, [first, second]) =>
+  second &&
+  has(wordsIn(words, first), HEADING) &&
+  has(words.slice(first.to, second.from), anywhere`<merchant>`) &&
+  !has(words.slice(first.to, second.from), anywhere`and|plus|also`);
+
+/** Each item's span, with its `name` and `qty`. */
+export function findItems(words) {
+  const items = [];
+  for (const span of nounPhrases(words)) {
+    if (!isItem(words, span, items)) continue;
+    if (isCorrection(words, span)) items.pop();
+    items.push(toItem(words, span));
+  }
+  return isHeading(words, items) ? items.slice(1) : items;
+}

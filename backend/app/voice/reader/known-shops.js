@@ -1,0 +1,71 @@
+/**
+ * Spots chains and the student's own merchants, however they were spelled: "seven eleven", "7-11"
+ * and "711" are all 7-Eleven. This runs first, so that their digits are never taken for a price.
+ */
+import { CHAINS, VENUES } from '../../capture/shops.js';
+import { DOLLARS, isGoods, isPlain } from './grammar.js';
+import {
+  anywhere,
+  claim,
+  comesAfter,
+  comesBefore,
+  ending,
+  has,
+  starting,
+  wordsIn,
+} from './spans.js';
+import { toWords } from './words.js';
+
+const LONGEST_NAME = 6;
+
+const AT = ending`(?:at|from|went to)(?: the)?`;
+const ANY_AT = anywhere`at|from|<shop>`;
+const MID_PRICE = ending`\d+|\$|and|${DOLLARS}|for|was`;
+const LATER_PRICE = starting`(?!${DOLLARS}|cents|\d\d(?: ,|$))(?:\S+ )*\d\S*`;
+
+/** "Trader Joe" and "Chipotle's" count too. */
+const soundOf = (words) =>
+  words
+    .map(({ key }) => key)
+    .join('')
+    .replace(/(?<=\w{7})s$/, '');
+
+const isCommonWord = (word) => !isPlain(word) || isGoods(word) || VENUES.has(word.key);
+
+/** A merchant saved as "Coffee" or "Lunch" must not turn that word into a shop. */
+const bySound = (names) =>
+  new Map(
+    names
+      .map((name) => [toWords(name), name])
+      .filter(([words]) => words.length > 1 || !words.every(isCommonWord))
+      .map(([words, name]) => [soundOf(words), name]),
+  );
+
+const CHAIN_NAMES = bySound(CHAINS.map(([name]) => name));
+
+/** "Seventy six" and "seven eleven" are prices too. */
+const isUsedAsName = (words, span) =>
+  comesAfter(words, span, AT) ||
+  (!has(words, ANY_AT) &&
+    !comesAfter(words, span, MID_PRICE) &&
+    comesBefore(words, span, LATER_PRICE));
+
+/** Claims each known name, and returns their spans with the proper `name`. */
+export function claimShops(words, ownMerchants) {
+  const ownNames = bySound(ownMerchants);
+  const shops = [];
+  for (let from = 0; from < words.length; from += 1) {
+    for (
+      let to = Math.min(from + LONGEST_NAME, words.length);
+      to > from && !words[from].role;
+      to -= 1
+    ) {
+      const sound = soundOf(wordsIn(words, { from, to }));
+      const name = ownNames.get(sound) ?? CHAIN_NAMES.get(sound);
+      if (name && (/\D/.test(sound) || isUsedAsName(words, { from, to }))) {
+        shops.push(claim(words, { from, to, name }, 'shop'));
+      }
+    }
+  }
+  return shops;
+}

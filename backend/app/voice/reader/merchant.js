@@ -1,0 +1,76 @@
+/** Who was paid: the likeliest of the names in a phrase. */
+import { capitalize } from '@quarterjar/rules/text';
+import { categoryOfChain } from '../../capture/category.js';
+import { isCorrection, isDenied } from './corrections.js';
+import { ARTICLE, isGoods, isNumber, isPlain } from './grammar.js';
+import { looksLikeName, namesIn } from './names.js';
+import { anywhere, claim, comesAfter, ending, exactly, has, textOf, wordsIn } from './spans.js';
+
+const AT = ending`(?:at|called|named)(?: ${ARTICLE})?`;
+const FROM = ending`from(?: ${ARTICLE})?`;
+const VISITED = ending`(?:(?:went|go|ran|trip|walked)(?: out| over)? to|(?:stopped|swung|dropped) by|hit(?: up)?)(?: ${ARTICLE})?`;
+const PAID = ending`(?:paid|venmoed|zelled|sent|gave|(?:<price>|rent|dues)(?: ,)? to|on|off|through|via)(?: ${ARTICLE})?`;
+const SET_APART = ending`(?:^|,|<\w+>|so|okay|ok)(?: ?the)?`;
+const OPENING = exactly`(?:(?:,|<time>|<price>|so|okay|ok|the)(?: |$))*`;
+const JOURNEY = anywhere`ride|bus|train|flight|taxi|cab|shuttle|ferry|home`;
+const NO_SHOP = exactly`place|home|work|school|class|campus|night|noon|midnight|lunch|dinner|breakfast|least|first`;
+const ONLY_A_CORRECTION = exactly`(?:(?:,|<correction>|it|was|the)(?: |$))+`;
+
+const SURE = 4;
+
+/** How strongly the words around a name say that it was the seller; 0 for not at all. */
+function weigh(words, name, isJourney) {
+  const said = wordsIn(words, name);
+  const after = (cue) => comesAfter(words, name, cue);
+  if (isDenied(words, name) || has(said, NO_SHOP)) return 0;
+
+  const named = looksLikeName(said);
+  // "From" and "to" on a journey lead to places: "Uber from the airport".
+  const cued = after(AT) || (!isJourney && (after(FROM) || after(VISITED)));
+  // A chain before a noun may be only a brand: "Nike socks at the bookstore".
+  if (name.known) return cued ? 9 : isPlain(words[name.to]) && !isJourney ? 5 : 7;
+  if (said.every(isNumber)) return 0;
+  if (cued) return named ? 6 : SURE;
+  if (named && ((after(PAID) && !isJourney) || after(OPENING))) return SURE;
+  if (named && after(SET_APART)) return 2;
+  return Number(after(OPENING) && !isNumber(said[0]) && !said.some(isGoods));
+}
+
+const titled = (text) =>
+  text.replace(/(?<!\S)(?!(?:of|and|the|de) )\p{Ll}+(?!\S*\p{Lu})/gu, capitalize);
+
+function spell(words, { from, to, known }) {
+  if (known) return `${known.name} ${titled(textOf(words, { from: known.to, to }))}`.trim();
+  // Signs say "Pho 88", but "Three Brothers".
+  const last = words[to - 1];
+  if (isNumber(last)) last.text = last.key;
+  return titled(textOf(words, { from, to }));
+}
+
+/** Claims the merchant's words. Returns `{name, sure}`, or undefined when none was said. */
+export function claimMerchant(words, shops) {
+  const isJourney =
+    has(words, JOURNEY) || shops.some(({ name }) => categoryOfChain(name) === 'transportation');
+  const names = namesIn(words, shops).map((name) => ({
+    ...name,
+    weight: weigh(words, name, isJourney),
+  }));
+
+  let [best] = names.filter(({ weight }) => weight > 0).sort((a, b) => b.weight - a.weight);
+  if (!best) return undefined;
+  const sure = best.weight >= SURE;
+
+  for (const name of names.filter((later) => later.from >= best.to && isCorrection(words, later))) {
+    const rightAfter = has(words.slice(best.to, name.from), ONLY_A_CORRECTION);
+    if (!rightAfter && name.weight < 2) continue;
+    claim(words, best, 'aside');
+    best = name;
+  }
+
+  // Any other chain is part of an item's name if a noun follows, as in "a Starbucks gift card".
+  for (const shop of shops) {
+    if (words[shop.from].role === 'shop' && isPlain(words[shop.to])) claim(words, shop, undefined);
+  }
+  claim(words, best, 'merchant');
+  return { name: spell(words, best), sure, known: Boolean(best.known) };
+}

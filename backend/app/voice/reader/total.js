@@ -1,0 +1,61 @@
+/** Works out what was paid, and for which item, from all the prices in a phrase. */
+import { sumCents } from '@quarterjar/rules/money';
+import { chargeName, sortPrices } from './price-kinds.js';
+import { comesAfter, ending } from './spans.js';
+
+const ADDING = ending`(?:plus|and|another)(?: an?)?`;
+
+/** Prices either all follow their items ("a latte for five") or all lead them ("five for a latte"). */
+function toLines(prices, items) {
+  const pricesFollow = items[0]?.from < prices[0]?.from;
+  return prices.map((price, at) => {
+    const item = pricesFollow
+      ? items.findLast(({ from }) => from < price.from && from >= (prices[at - 1]?.to ?? 0))
+      : items.find(({ from }) => from > price.from && from < (prices[at + 1]?.from ?? Infinity));
+    const count = price.kind === 'each' && item ? item.qty : 1;
+    return { ...price, item, cents: price.cents * count };
+  });
+}
+
+/** Returns `{cents, sure, items}`, with `cents` null when no price was said. */
+export function addUp(words, saidPrices, saidItems) {
+  const prices = sortPrices(words, saidPrices);
+  const ofKind = (...kinds) => prices.filter(({ kind }) => kinds.includes(kind));
+  const [share, total, charges] = [
+    ofKind('share').at(-1),
+    ofKind('total').at(-1),
+    ofKind('charge'),
+  ];
+
+  const allLines = toLines(ofKind('plain', 'each'), saidItems);
+  const isList = allLines
+    .slice(1)
+    .every((line) => (line.item && allLines[0].item) || comesAfter(words, line, ADDING));
+  // Prices that nothing ties together are rivals, and the clearest is taken.
+  const lines = isList ? allLines : allLines.toSorted((a, b) => a.sureness - b.sureness).slice(-1);
+
+  function priceOf(item) {
+    const line = lines.find((priced) => priced.item === item);
+    if (saidItems.length === 1) return (share ?? lines[0] ?? total)?.cents;
+    // One price for several items is the price of them all.
+    return lines.length > 1 || line?.kind === 'each' ? line?.cents : null;
+  }
+  const items = saidItems.map((item) => ({
+    name: item.name,
+    price_cents: priceOf(item) ?? null,
+    qty: item.qty,
+  }));
+  if (lines.length > 0 && items.length > 0 && items.every((item) => item.price_cents)) {
+    items.push(
+      ...charges.map((charge) => ({
+        name: chargeName(words, charge),
+        price_cents: charge.cents,
+        qty: 1,
+      })),
+    );
+  }
+
+  const stated = share ?? total;
+  const sum = sumCents([...lines, ...charges], (line) => line.cents);
+  return { cents: stated?.cents ?? (sum || null), sure: Boolean(stated) || isList, items };
+}
