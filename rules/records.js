@@ -14,5 +14,6 @@ export const RECORD_KINDS = [
   'paybacks',
   'recommendations',
   'splits',
+  'terms',
   'transactions',
 ];

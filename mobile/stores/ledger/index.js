@@ -10,8 +10,10 @@ import { createCache } from './cache.js';
 import { createOutbox } from './outbox.js';
 import { createSync } from './sync.js';
 
+const IRREGULAR_PATHS = { meal_plans: '/meal-plan' };
+
 /** The REST path of a kind of record: `check_ins` is at `/check-ins`. */
-const pathOf = (kind) => `/${kind.replaceAll('_', '-')}`;
+const pathOf = (kind) => IRREGULAR_PATHS[kind] ?? `/${kind.replaceAll('_', '-')}`;
 
 /** `profile` is given at sign-in; at a later launch it comes from the cache. */
 export async function openLedger({ studentId, profile, api, storage, timeZone }) {

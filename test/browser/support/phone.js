@@ -53,6 +53,8 @@ export function createPhone(page, site) {
     async setOffline(offline) {
       await page.context().setOffline(offline);
       if (!offline) return page.unroute(`${site.url}/**`);
+      // Chromium takes a page that Playwright served for a public one, which may not call loopback.
+      await page.context().grantPermissions(['local-network-access']);
       await page.route(`${site.url}/**`, async (route) =>
         route.fulfill({ response: await route.fetch() }),
       );
