@@ -1,0 +1,107 @@
+/**
+ * The one summary that a model sees: totals of the last 90 days, as labelled figures. It holds no
+ * single purchase, note, person or account.
+ */
+import { allowancesOn } from '@quarterjar/rules/advice/allowances';
+import { findingsOn } from '@quarterjar/rules/advice/findings';
+import { ADVICE_DAYS, finishedWeeks } from '@quarterjar/rules/advice/past';
+import { mealPlanStandings } from '@quarterjar/rules/advice/prepaid';
+import { figure, join, say } from '@quarterjar/rules/advice/statements';
+import { isPurchase, regularMerchants } from '@quarterjar/rules/advice/subjects';
+import { isSubscription } from '@quarterjar/rules/advice/term-money';
+import { billFigures } from '@quarterjar/rules/bills/figures';
+import { describeRange, eachDay, formatDay, isWithin, weekdayOf } from '@quarterjar/rules/days';
+import { groupBy } from '@quarterjar/rules/lists';
+import { spendingRows, spentBy, totalSpent } from '@quarterjar/rules/spending';
+import { capitalize, countOf } from '@quarterjar/rules/text';
+import { weekFigures } from '@quarterjar/rules/week';
+import { quoted } from '../advice/numbers.js';
+import { lastDays, lastMonth, monthOf, thisWeek } from './periods.js';
+
+const MAX_MERCHANTS = 10;
+const MAX_GOALS = 10;
+const MAX_BILLS = 8;
+
+const labelled = (one) => say`${one.figures[0].label}: ${one}`;
+
+const line = (label, cents) => labelled(figure(label, cents));
+
+const within = (rows, period) => rows.filter((row) => isWithin(row.date, period));
+
+function pace(book, today) {
+  const week = weekFigures(book, today);
+  return [
+    say`Today is ${formatDay(today, 'EEEE, MMM d, yyyy')}, with ${countOf(week.daysLeft, 'day')} left in the week.`,
+    ...allowancesOn(book, today).flatMap(({ allowed, spent, gap }) =>
+      [allowed, spent, gap].map(labelled),
+    ),
+    line('Still pending', week.pendingCents),
+    line('Safe per day', week.safePerDayCents),
+    line('Kept out of the limit', week.keptOutCents),
+  ];
+}
+
+const byCategory = (rows, today) =>
+  [thisWeek(today), monthOf(today), lastMonth(today), lastDays(today, ADVICE_DAYS)].flatMap(
+    (period) => [
+      line(`All spending, ${period.name}`, totalSpent(within(rows, period))),
+      ...[...spentBy(within(rows, period), 'category')]
+        .sort(([, a], [, b]) => b - a)
+        .map(([category, cents]) => line(`${capitalize(category)}, ${period.name}`, cents)),
+    ],
+  );
+
+function byWeekday(rows, today) {
+  const groups = groupBy(rows, (row) => weekdayOf(row.date));
+  return eachDay(thisWeek(today)).map((day) =>
+    line(
+      `${formatDay(day, 'EEEE')}s, last ${ADVICE_DAYS} days`,
+      totalSpent(groups.get(weekdayOf(day)) ?? []),
+    ),
+  );
+}
+
+/** Only subscriptions go by name, and a health bill shows only as part of the total. */
+function bills(book, today) {
+  const { standings, yearlyCents } = billFigures(book, today);
+  if (standings.length === 0) return [];
+  const dues = standings
+    .filter(({ bill }) => bill.category !== 'health')
+    .slice(0, MAX_BILLS)
+    .map(({ bill, dueOn, dueCents }) => {
+      const name = isSubscription({ bill }) ? bill.merchant : `${capitalize(bill.category)} bill`;
+      return say`${name}, ${figure(`${name}, next due`, dueCents)} on ${formatDay(dueOn)}`;
+    });
+  const next = dues.length > 0 && say` Next up: ${join(dues, '; ')}.`;
+  return [say`Your bills come to ${figure('All bills, per year', yearlyCents)} a year.${next}`];
+}
+
+/** `sections` are for the model. The rest is for working out answers on the server. */
+export function summarize(book, today) {
+  const range = lastDays(today, ADVICE_DAYS);
+  const rows = spendingRows(book, range);
+  const merchants = regularMerchants(book, range);
+  const bodiesOn = (topic) => findingsOn(topic, book, today).map(({ body }) => body);
+
+  const sections = {
+    'This week': pace(book, today),
+    'By category': byCategory(rows, today),
+    'By week': finishedWeeks(book, today, 12).map((week) =>
+      line(`Week of ${describeRange(week)}`, totalSpent(within(rows, week))),
+    ),
+    'By weekday': byWeekday(rows, today),
+    'Frequent merchants': merchants
+      .slice(0, MAX_MERCHANTS)
+      .map(
+        ({ name, rows: visits }) =>
+          say`${line(`${name}, ${range.name}`, totalSpent(visits))} in ${visits.filter(isPurchase).length} visits`,
+      ),
+    Goals: bodiesOn('goal').slice(0, MAX_GOALS),
+    'Term runway': bodiesOn('runway'),
+    Bills: bills(book, today),
+    Paybacks: bodiesOn('owed'),
+    'Meal plan': mealPlanStandings(book, today),
+    'Campus tips': book.tips.map(({ title, body }) => quoted(`Tip: ${title}`, `${title}: ${body}`)),
+  };
+  return { book, today, range, rows, merchants, sections };
+}
