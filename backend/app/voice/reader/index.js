@@ -10,13 +10,13 @@ import { settleScale } from './scale.js';
 import { addUp } from './total.js';
 import { toWords } from './words.js';
 
-const NOTHING = {
-  merchant: null,
-  amount_cents: null,
-  date: null,
-  items: [],
-  doubts: ['merchant', 'amount_cents', 'items'],
-};
+const NOTHING = { merchant: null, amount_cents: null, date: null, items: [] };
+
+/** Items are what the other passes leave, so they are as doubtful as those. */
+function doubtsAbout({ merchant, total }) {
+  const doubts = [!merchant?.sure && 'merchant', !total?.sure && 'amount_cents'].filter(Boolean);
+  return doubts.length > 0 ? [...doubts, 'items'] : [];
+}
 
 /** Returns a reading, as `draftFrom` takes it. `ownMerchants` are names from the student's history. */
 export function readSpokenPurchase(transcript, { today, ownMerchants = [] }) {
@@ -29,22 +29,17 @@ export function readSpokenPurchase(transcript, { today, ownMerchants = [] }) {
   const items = findItems(words);
   const total = addUp(words, settleScale(words, prices, { merchant, items }), items);
 
-  const amounts = [total, ...prices]
-    .flatMap(({ cents, orCents }) => [cents, orCents])
-    .filter(Boolean);
-  const heard = { source: 'voice', transcript, amounts };
-  if (!isPurchase(words, { prices, merchant })) return { ...heard, ...NOTHING };
-
-  const doubts = [
-    !merchant?.sure && 'merchant',
-    !(total.cents && total.sure) && 'amount_cents',
-  ].filter(Boolean);
+  const amounts = [total, ...prices].flatMap(({ cents, orCents }) => [cents, orCents]);
+  const heard = { source: 'voice', transcript, amounts: amounts.filter(Boolean) };
+  if (!isPurchase(words, { prices, merchant })) {
+    return { ...heard, ...NOTHING, doubts: words.length > 0 ? doubtsAbout({}) : [] };
+  }
   return {
     ...heard,
     merchant: merchant?.name ?? null,
     amount_cents: total.cents,
     date: chooseDay(words, days, today),
     items: total.items,
-    doubts: doubts.length > 0 ? [...doubts, 'items'] : [],
+    doubts: doubtsAbout({ merchant, total }),
   };
 }

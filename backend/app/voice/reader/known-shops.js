@@ -3,7 +3,7 @@
  * and "711" are all 7-Eleven. This runs first, so that their digits are never taken for a price.
  */
 import { CHAINS, VENUES } from '../../capture/shops.js';
-import { DOLLARS, isGoods, isPlain } from './grammar.js';
+import { DOLLARS, isGoods, isNumber, isPlain } from './grammar.js';
 import {
   anywhere,
   claim,
@@ -30,18 +30,15 @@ const soundOf = (words) =>
     .join('')
     .replace(/(?<=\w{7})s$/, '');
 
-const isCommonWord = (word) => !isPlain(word) || isGoods(word) || VENUES.has(word.key);
+const bySound = (names) => new Map(names.map(({ words, name }) => [soundOf(words), name]));
 
-/** A merchant saved as "Coffee" or "Lunch" must not turn that word into a shop. */
-const bySound = (names) =>
-  new Map(
-    names
-      .map((name) => [toWords(name), name])
-      .filter(([words]) => words.length > 1 || !words.every(isCommonWord))
-      .map(([words, name]) => [soundOf(words), name]),
-  );
+const withWords = (name) => ({ name, words: toWords(name) });
 
-const CHAIN_NAMES = bySound(CHAINS.map(([name]) => name));
+/** A merchant saved as "Coffee" or "The store" must not turn those words into a shop. */
+const isDistinct = ({ words }) =>
+  words.some((word) => isPlain(word) && !isNumber(word) && !isGoods(word) && !VENUES.has(word.key));
+
+const CHAIN_NAMES = bySound(CHAINS.map(([name]) => withWords(name)));
 
 /** "Seventy six" and "seven eleven" are prices too. */
 const isUsedAsName = (words, span) =>
@@ -52,7 +49,7 @@ const isUsedAsName = (words, span) =>
 
 /** Claims each known name, and returns their spans with the proper `name`. */
 export function claimShops(words, ownMerchants) {
-  const ownNames = bySound(ownMerchants);
+  const ownNames = bySound(ownMerchants.map(withWords).filter(isDistinct).reverse());
   const shops = [];
   for (let from = 0; from < words.length; from += 1) {
     for (

@@ -57,5 +57,5 @@ export function addUp(words, saidPrices, saidItems) {
 
   const stated = share ?? total;
   const sum = sumCents([...lines, ...charges], (line) => line.cents);
-  return { cents: stated?.cents ?? (sum || null), sure: Boolean(stated) || isList, items };
+  return { cents: stated?.cents ?? (sum || null), sure: Boolean(stated || (sum && isList)), items };
 }

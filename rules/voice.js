@@ -1,0 +1,2 @@
+/** The limit on a spoken purchase, which the phone keeps to and the server checks. */
+export const MAX_RECORDING_SECONDS = 30;
