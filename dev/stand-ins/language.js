@@ -1,5 +1,5 @@
 /** A language model with canned replies. Each recorded request is the JSON body plus `headers`. */
-import { adviceReply } from './advice-replies.js';
+import { adviceReply } from './assistant.js';
 import { startModelServer } from './model-server.js';
 
 // It adds nothing to a draft, so a real receipt shows what the app's own reader made of it.
