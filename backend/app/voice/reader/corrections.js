@@ -6,6 +6,7 @@ import { anywhere, claimAll, comesAfter, ending } from './spans.js';
 const SECOND_THOUGHT = anywhere`
   (?:no )?(?:wait|actually|sorry|i meant?(?: to say)?|make (?:that|it)|scratch that|hold on)(?: no)?
   |(?:or )?rather|or was it|w?h?oops|correction|my bad|nope|change that to
+  |(?<=\d.* )well(?= (?:, )?[$\d])
   |no(?= (?:[,$<\d]|no\b|it\b|that|at\b|from\b|an?\b))`;
 
 const CORRECTING = ending`<correction>(?: (?:,|it|its|that|thats|was|at|from|on|${ARTICLE}))*${ROUGHLY}`;

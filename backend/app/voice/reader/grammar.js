@@ -16,7 +16,7 @@ const MEASURE = `(?:(?:pack|piece|count|ounce|oz|pound|lb|gallon|liter|gram|mile
 export const UNMEASURED = String.raw`(?! ${MEASURE}(?!\S))`;
 
 const GLUE = exactly`
-  ${ARTICLE}|${DOLLARS}|cents?|,|\$
+  ${ARTICLE}|${DOLLARS}|cents?|percent|,|\$
   |i|im|ive|id|ill|me|myself|we|us|you|your|he|she|they|them|it|its|thats|there|here|which|who|what
   |and|or|but|so|then|also|too|plus|because|cause|since|while|when|where|if|as|than|though|not|no
   |at|from|to|for|on|in|into|of|off|with|without|by|via|through|over|near|after|before|during|until
@@ -27,7 +27,7 @@ const GLUE = exactly`
   |split|used|using|tipped|left|made|hit|log|add|record|treated|venmoed|zelled|booked|forgot
   |just|only|even|again|really|very|pretty|kinda|maybe|probably|almost|roughly|exactly|ish|earlier
   |okay|ok|hey|hi|yo|yeah|yes|oh|well|alright|anyway|please|thanks|ugh|honestly|basically|literally
-  |finally|already|now|couple|few|bunch|worth|more|home|called|named`;
+  |finally|already|now|couple|few|bunch|worth|more|much|how|home|called|named|done|lets?|dont|didnt`;
 
 /** A word that no pass has claimed, and that could be part of a name. */
 export const isPlain = (word) =>

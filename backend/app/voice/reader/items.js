@@ -4,35 +4,51 @@ import nlp from 'compromise';
 import { isCorrection, isDenied } from './corrections.js';
 import { ARTICLE, isGoods, isNumber } from './grammar.js';
 import { nounPhrases } from './noun-phrases.js';
-import { anywhere, comesAfter, ending, exactly, has, starting, textOf, wordsIn } from './spans.js';
+import {
+  anywhere,
+  comesAfter,
+  comesBefore,
+  ending,
+  exactly,
+  has,
+  starting,
+  textOf,
+  wordsIn,
+} from './spans.js';
 
 // These say what kind of purchase it was, or how it was paid, and name no line of it.
 const NO_ITEM = ending`
   breakfast|brunch|lunch|dinner|groceries|^food|^meal|takeout|delivery|rent|shopping|stuff|things?|something
-  |ride|place|trip|run|order|purchase|expense|subscription|premium|^bill|^check|price|money|cash|change
+  |ride|place|trip|run|order|purchase|expense|subscription|premium|^bill|^check|price|money|cash|^change
   |^card|credit card|debit card|debit|credit|venmo|tip|tax|shipping|^fees?|discount|coupon|sale|share|^half|part
+  |station|store|shop|court|center|pharmacy|restaurant|app|website
   |campus|downtown|online|class|school|work|way|time|day|night|week|month|^flat|^piece|^pop|people|ways
   |friends?|roommates?|mom|dad|sister|brother|girlfriend|boyfriend|everyone|everything`;
 
 const ASIDE = ending`(?:at|from|to|in|into|with|by|near|after|before|during|between|via|using|was|is|were)(?: ${ARTICLE})?`;
 const PURPOSE = ending`(?:for|on)(?: ${ARTICLE})?`;
 const PRICED = ending`<price>(?: ,)? (?:for|on)(?: ${ARTICLE})?`;
-const COUNTED = ending`an?|some|got|bought|grabbed|ordered`;
+const COUNTED = ending`an?|some|(?:got|bought|buy|grabbed|ordered|purchased|picked up|had)(?: ${ARTICLE})?`;
+// A word that we don't know is an item when it stands alone, and chatter when it is in a clause.
+const LIST_START = ending`^|,|<\w+>|and|plus`;
+const LIST_END = starting`$|,|<\w+>|and|plus|at|from|for|on|with|was|were|cost`;
+const TREAT = ending`(?:was|myself to)(?: ${ARTICLE})?`;
 const SIZE = starting`\d+ (?:pack|piece|count|ounce|oz|pound|lb|liter|inch|foot|day|month|hour)`;
 const HEADING = exactly`coffee|boba|drinks|snacks|dessert|clothes|(?:school )?supplies|toiletries`;
 
 /** Out of context the library takes "paint" for a verb, so only what can't be a thing is ruled out. */
-const mayBeThing = (text) => !nlp(text).has('(#Adjective|#Adverb|#PastTense|#Expression)$');
+const mayBeThing = (text) => !nlp(text).has('(#Adjective|#Adverb|#PastTense|#Expression|one)$');
 
 function isItem(words, span, earlier) {
   const said = wordsIn(words, span);
   const after = (cue) => comesAfter(words, span, cue);
   if (has(said, NO_ITEM) || said.every(({ key }) => /^\d/.test(key)) || isDenied(words, span))
     return false;
-  if (after(ASIDE)) return said.some(isGoods) && after(ending`was(?: ${ARTICLE})?`);
+  if (after(ASIDE)) return said.some(isGoods) && after(TREAT);
   // "Snacks for the party", but "five dollars for a latte".
   if (after(PURPOSE) && earlier.length > 0) return after(PRICED) && said.some(isGoods);
-  return said.some(isGoods) || after(COUNTED) || after(PURPOSE) || mayBeThing(textOf(words, span));
+  if (said.some(isGoods) || after(COUNTED) || after(PURPOSE)) return true;
+  return after(LIST_START) && comesBefore(words, span, LIST_END) && mayBeThing(textOf(words, span));
 }
 
 function toItem(words, span) {

@@ -4,7 +4,17 @@ import { categoryOfChain } from '../../capture/category.js';
 import { isCorrection, isDenied } from './corrections.js';
 import { ARTICLE, isGoods, isNumber, isPlain } from './grammar.js';
 import { looksLikeName, namesIn } from './names.js';
-import { anywhere, claim, comesAfter, ending, exactly, has, textOf, wordsIn } from './spans.js';
+import {
+  anywhere,
+  claim,
+  comesAfter,
+  ending,
+  exactly,
+  has,
+  starting,
+  textOf,
+  wordsIn,
+} from './spans.js';
 
 const AT = ending`(?:at|called|named)(?: ${ARTICLE})?`;
 const FROM = ending`from(?: ${ARTICLE})?`;
@@ -12,6 +22,8 @@ const VISITED = ending`(?:(?:went|go|ran|trip|walked)(?: out| over)? to|(?:stopp
 const PAID = ending`(?:paid|venmoed|zelled|sent|gave|(?:<price>|rent|dues)(?: ,)? to|on|off|through|via)(?: ${ARTICLE})?`;
 const SET_APART = ending`(?:^|,|<\w+>|so|okay|ok)(?: ?the)?`;
 const OPENING = exactly`(?:(?:,|<time>|<price>|so|okay|ok|the)(?: |$))*`;
+const PAID_WITH = ending`(?:with|using)(?: ${ARTICLE})?`;
+const COUNT_OR_VERB = starting`\d+|\w+ed`;
 const JOURNEY = anywhere`ride|bus|train|flight|taxi|cab|shuttle|ferry|home`;
 const NO_SHOP = exactly`place|home|work|school|class|campus|night|noon|midnight|lunch|dinner|breakfast|least|first`;
 const ONLY_A_CORRECTION = exactly`(?:(?:,|<correction>|it|was|the)(?: |$))+`;
@@ -22,18 +34,19 @@ const SURE = 4;
 function weigh(words, name, isJourney) {
   const said = wordsIn(words, name);
   const after = (cue) => comesAfter(words, name, cue);
-  if (isDenied(words, name) || has(said, NO_SHOP)) return 0;
+  if (isDenied(words, name) || after(PAID_WITH) || has(said, NO_SHOP)) return 0;
 
   const named = looksLikeName(said);
   // "From" and "to" on a journey lead to places: "Uber from the airport".
   const cued = after(AT) || (!isJourney && (after(FROM) || after(VISITED)));
   // A chain before a noun may be only a brand: "Nike socks at the bookstore".
-  if (name.known) return cued ? 9 : isPlain(words[name.to]) && !isJourney ? 5 : 7;
+  const isBrand = !cued && !isJourney && isPlain(words[name.to]);
+  if (name.known) return isBrand ? 6 : 8 + Number(cued);
   if (said.every(isNumber)) return 0;
-  if (cued) return named ? 6 : SURE;
+  if (cued) return named ? 7 : 5;
   if (named && ((after(PAID) && !isJourney) || after(OPENING))) return SURE;
   if (named && after(SET_APART)) return 2;
-  return Number(after(OPENING) && !isNumber(said[0]) && !said.some(isGoods));
+  return Number(after(OPENING) && !has(said, COUNT_OR_VERB) && !said.some(isGoods));
 }
 
 const titled = (text) =>

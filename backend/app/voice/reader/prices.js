@@ -24,7 +24,7 @@ const THEN_CENTS = String.raw`(?: ,(?= (?:and )?\d+ cents?))?(?: and)? (?<cents>
 
 const OTHER_MONEY = anywhere`${FIGURE}(?: \d\d)? (?:euros?|pesos|yen|yuan|won|rupees|quid)`;
 
-const centsOf = (figure) => parseDollars(figure === 'a' ? '1' : figure).cents;
+const centsOf = (figure) => parseDollars(/^a?$/.test(figure) ? '1' : figure).cents;
 
 const exact = ({ dollars = '0', cents = 0, fraction }) => ({
   cents: centsOf(dollars) + Number(cents) + (FRACTION_CENTS[fraction] ?? 0),
@@ -33,6 +33,8 @@ const exact = ({ dollars = '0', cents = 0, fraction }) => ({
 const thousands = ({ dollars }) => ({ cents: centsOf(dollars) * 1000 });
 
 const triple = ({ hundreds, tens, cents }) => exact({ dollars: hundreds + tens, cents });
+
+const splitLate = ({ tens, rest }) => ({ cents: Number(tens + rest) });
 
 const eitherWay = (digits) => ({ cents: Number(digits), orCents: centsOf(digits) });
 
@@ -55,6 +57,7 @@ const FORMS = [
   [NAMED, exact, anywhere`(?<dollars>\d+|a) ${DOLLARS} ${FRACTION}`],
   // "twelve bucks", "a dollar fifty", "eighteen dollars and twenty cents"
   [NAMED, exact, anywhere`(?:\$ )?(?<dollars>${FIGURE}|a)(?: ish)? ${DOLLARS}(?:${THEN_CENTS})?`],
+  [NAMED, exact, anywhere`(?<dollars>)(?:dollar|buck) ${CENTS}`],
   // "$18 and 20 cents", "$4.50"
   [NAMED, exact, anywhere`\$ (?<dollars>\d+)${THEN_CENTS}`],
   [NAMED, runTogether, anywhere`\$ ${FIGURE}`],
@@ -66,6 +69,8 @@ const FORMS = [
   // The last two numbers of a run, which in "Pho 88 twelve fifty" leaves the shop its own.
   [SHAPED, pair, anywhere`(?<dollars>\d{1,4})[ :]${CENTS}(?! \d\d(?!\S)${UNMEASURED})`],
   [SHAPED, pair, anywhere`${OPENING}(?<dollars>\d\d?) , ${CENTS}(?= ,|$)`],
+  // "20 108", which is how Whisper writes "twenty one oh eight"
+  [SHAPED, splitLate, anywhere`(?<tens>[2-9])0 (?<rest>[1-9]\d\d)${UNMEASURED}`],
   // "4.50", "eight and a half"
   [SHAPED, exact, anywhere`(?<dollars>\d+\.\d\d?)${UNMEASURED}`],
   [SHAPED, exact, anywhere`(?<dollars>\d+) ${FRACTION}${UNMEASURED}`],

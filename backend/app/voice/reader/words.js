@@ -6,9 +6,11 @@ import { foldText } from '@quarterjar/rules/text';
 import { joinNumbers } from './numbers.js';
 
 const HESITATIONS = /(?:, *)?\b(?:u+[hm]+|erm?|h?m{2,}|like|you know|i think|i guess)\b,?/gi;
+const STUTTERS = /\b(an?|the|at|for|from|i)(?:,? \1\b)+/gi;
 const ABBREVIATIONS = /\b(?:(?:[a-z]\.){2,}|(?:dr|mrs?|st|jr)\.|\w+\.com\b)/iu;
 const NUMBER = /\d+(?:\/\d+)+|\d+(?:st|nd|rd|th)\b|\d+(?:,\d{2,3})*(?:[.:]\d+)?|(?<!\w)\.\d+/u;
-const WORD = /\bco-op\b|\p{L}[\p{L}\p{M}\d'’]*/u;
+// "PS5" is one word, but Whisper's "Amazon8999" ends in a price.
+const WORD = /\bco-op\b|\p{L}[\p{L}\p{M}'’]*(?:\d\d?(?![.\d]?\d))?/u;
 const SIGN = /[$£€¢%#&+]/u;
 const PAUSE = /[,.;:!?…—–]+|(?<= )-+(?= )/u;
 const TOKENS = new RegExp(
@@ -38,7 +40,7 @@ function keyOf([text, , number, , sign, pause]) {
 }
 
 export function toWords(transcript) {
-  const phrase = transcript.replace(HESITATIONS, ' ').replace(/\s+/g, ' ');
+  const phrase = transcript.replace(HESITATIONS, ' ').replace(/\s+/g, ' ').replace(STUTTERS, '$1');
   const words = [...phrase.matchAll(TOKENS)].map((token, at, tokens) => {
     const [text] = token;
     const previous = tokens[at - 1];
