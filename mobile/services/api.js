@@ -38,7 +38,11 @@ export function createApi({ apiUrl, token, onSignedOut }) {
   });
 
   client.interceptors.response.use(
-    (response) => response.data,
+    (response) => {
+      // Our server sends no pages, so this one is a Wi-Fi sign-in page standing in its way.
+      if (response.headers['content-type']?.startsWith('text/html')) throw new ApiError({});
+      return response.data;
+    },
     (error) => {
       if (axios.isCancel(error)) throw error;
       if (error.response?.status === 401) onSignedOut?.();
