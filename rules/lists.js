@@ -17,3 +17,6 @@ export const compareText = (a, b) => Number(a > b) - Number(a < b);
 /** The order of every list of transactions. */
 export const newestFirst = (a, b) =>
   compareText(b.date, a.date) || compareText(b.created_at, a.created_at) || compareText(b.id, a.id);
+
+/** The middle number; of two, the greater. */
+export const median = (numbers) => [...numbers].sort((a, b) => a - b)[numbers.length >> 1];

@@ -2,11 +2,16 @@
 import { dateToDay } from '@quarterjar/rules/days';
 import { deleteAccount } from '../../backend/app/account/commands.js';
 import { createClient } from '../client.js';
+import { addAdvice } from './advice.js';
+import { addBank } from './bank.js';
+import { addBudgets } from './budgets.js';
+import { addMealPlan } from './meal-plan.js';
+import { addPaybacks } from './paybacks.js';
 import { addSpending } from './spending.js';
 
 export const DEMO_LOGIN = { email: 'demo@quarterjar.test', password: 'until-finals' };
 
-const STEPS = [addSpending];
+const STEPS = [addSpending, addBank, addPaybacks, addMealPlan, addBudgets, addAdvice];
 
 export async function createDemoStudent(server) {
   const earlier = await server.context.db('profiles').where({ email: DEMO_LOGIN.email }).first();

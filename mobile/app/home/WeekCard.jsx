@@ -1,11 +1,14 @@
 /** The ring, and what it means for the rest of the week. */
 import { formatShortMoney as money } from '@quarterjar/rules/money';
+import { useWindowDimensions } from 'react-native';
 import { Card } from '../../components/Card';
 import { Row, Stack } from '../../components/Layout';
 import { LEVEL_COLORS, Ring } from '../../components/Progress';
 import { Text } from '../../components/Text';
 
 const RING_SIZE = 128;
+/** What the ring and the padding around it take of the screen's width. */
+const TAKEN_WIDTH = RING_SIZE + 80;
 
 /** Sets an amount as large as a width allows, since amounts never truncate. */
 const fitting = (text, width) => ({
@@ -27,6 +30,7 @@ function Pace({ leftCents, safePerDayCents, daysLeft }) {
 
 export function WeekCard({ week }) {
   const { spentCents, limitCents, leftCents, pendingCents, keptOutCents, level } = week;
+  const { width } = useWindowDimensions();
   const spent = money(spentCents);
   const standing = leftCents < 0 ? `${money(-leftCents)} over` : `${money(leftCents)} left`;
 
@@ -48,7 +52,7 @@ export function WeekCard({ week }) {
           </Text>
         </Ring>
         <Stack gap={2} style={{ flexGrow: 1, flexBasis: 110 }}>
-          <Text size="title" style={fitting(standing, 190)}>
+          <Text size="title" style={fitting(standing, width - TAKEN_WIDTH)}>
             {standing}
           </Text>
           <Pace {...week} />
