@@ -15,3 +15,6 @@ function subscribe(check) {
 
 /** The phone's own day, which turns over at midnight while the app is open. */
 export const useToday = () => useSyncExternalStore(subscribe, () => dateToDay(new Date()));
+
+/** The time in milliseconds, to the minute. */
+export const useNow = () => useSyncExternalStore(subscribe, () => new Date().setSeconds(0, 0));

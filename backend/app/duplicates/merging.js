@@ -29,6 +29,10 @@ export async function merge(context, { trx }, entry, bankRowId) {
   const bankRow = await readRow(trx, bankRowId);
   const notes = new Set([entry.note, bankRow.note].filter(Boolean));
   await handOver(context, trx, entry, bankRow, [...notes].join('\n').slice(0, MAX_NOTE_LENGTH));
+  // The runway goes by when a purchase was first recorded.
+  if (entry.created_at < bankRow.created_at) {
+    await trx('transactions').where({ id: bankRowId }).update({ created_at: entry.created_at });
+  }
   await trx('transactions')
     .where({ id: entry.id })
     .update({ merged_into: bankRowId, duplicate_of: null, awaits_posting_of: null });

@@ -1,1 +1,14 @@
-export const LinkBankButton = () => null;
+import { Button } from '../../components/Button';
+import { useRecords } from '../../hooks/data';
+import { openModal } from '../../stores/modals';
+import { LinkScreen } from './LinkScreen';
+
+/** Onboarding's button. Link can finish while the app is closed, which leaves only Continue. */
+export function LinkBankButton({ onLinked }) {
+  const [bank] = useRecords('bank_items');
+  return bank ? (
+    <Button variant="ink" title={`Continue with ${bank.institution_name}`} onPress={onLinked} />
+  ) : (
+    <Button variant="ink" title="Link bank" onPress={() => openModal(LinkScreen, { onLinked })} />
+  );
+}
