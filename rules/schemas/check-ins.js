@@ -1,7 +1,7 @@
 /** A day's check-in, for its form and the server alike. */
 import { day, flag, oneOf, record, text } from './fields.js';
 
-export const checkInFields = {
+const checkInFields = {
   mood: oneOf('Mood', ['good', 'ok', 'rough']),
   note: text('Note', 500)
     .nullable()

@@ -1,7 +1,16 @@
 /** A savings goal and the money put toward it, for their forms and the server alike. */
-import { cents, day, id, positiveCents, record, requiredText } from './fields.js';
+import {
+  cents,
+  day,
+  id,
+  oneOf,
+  positiveCents,
+  record,
+  requiredText,
+  typedDollars,
+} from './fields.js';
 
-export const goalFields = {
+const goalFields = {
   name: requiredText('Name', 60),
   target_cents: positiveCents('Target'),
   target_date: day('Target date').nullable(),
@@ -21,3 +30,29 @@ export const deposit = record({
   id: id(),
   amount_cents: cents('Amount').refine((amount) => amount !== 0, 'Amount can’t be $0.'),
 });
+
+/** Why a goal cannot take a deposit, or undefined. */
+export const depositProblem = (goal, amountCents) =>
+  goalFields.saved_cents.safeParse(goal.saved_cents + amountCents).error?.issues[0].message;
+
+/** Only the form refuses a past date: a goal made offline may reach the server after its day. */
+export const goalForm = (earliestDay) =>
+  record({
+    name: goalFields.name,
+    target_cents: typedDollars(goalFields.target_cents),
+    target_date: goalFields.target_date.refine(
+      (date) => !date || date >= earliestDay,
+      'Target date can’t be in the past.',
+    ),
+  });
+
+export const depositForm = (goal) =>
+  record({
+    direction: oneOf('Direction', ['in', 'out']),
+    amount_cents: typedDollars(positiveCents('Amount')),
+  }).transform(({ direction, amount_cents: size }, context) => {
+    const amountCents = direction === 'in' ? size : -size;
+    const message = depositProblem(goal, amountCents);
+    if (message) context.addIssue({ code: 'custom', path: ['amount_cents'], message });
+    return { amount_cents: amountCents };
+  });

@@ -1,5 +1,5 @@
 /** Money put toward a goal is added to its total, so that two phones' deposits both count. */
-import { goalFields } from '@quarterjar/rules/schemas/goals';
+import { depositProblem } from '@quarterjar/rules/schemas/goals';
 import { invalid, notFound } from '../core/errors.js';
 import { write } from '../core/write.js';
 
@@ -15,8 +15,10 @@ export const addDeposit = (context, student, goalId, deposit) =>
       .ignore();
     if (!isNew) return goal;
 
-    const total = goalFields.saved_cents.safeParse(goal.saved_cents + deposit.amount_cents);
-    if (total.error) throw invalid('amount_cents', total.error.issues[0].message);
-    const [changed] = await thisGoal().update({ saved_cents: total.data }, '*');
+    const problem = depositProblem(goal, deposit.amount_cents);
+    if (problem) throw invalid('amount_cents', problem);
+    const [changed] = await thisGoal()
+      .increment('saved_cents', deposit.amount_cents)
+      .returning('*');
     return changed;
   });

@@ -4,10 +4,14 @@ import { BillsCard } from '../bills/BillsCard';
 import { MealPlanCard } from '../meal-plan/MealPlanCard';
 import { PaybacksCard } from '../paybacks/PaybacksCard';
 import { RunwayCard } from '../term/RunwayCard';
+import { Goals } from './Goals';
+import { WeeklyBudgets } from './WeeklyBudgets';
 
 export const BudgetsScreen = () => (
   <Screen title="Budgets & goals">
     <RunwayCard />
+    <WeeklyBudgets />
+    <Goals />
     <Section title="Student life">
       <BillsCard />
       <PaybacksCard />

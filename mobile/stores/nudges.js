@@ -1,0 +1,25 @@
+/** Shows each nudge that the server has recorded, once. */
+import { dateToDay } from '@quarterjar/rules/days';
+import { describeNudge, waitingNudges } from '@quarterjar/rules/nudges';
+import { notify, useNotifications } from './notifications';
+import { useSession } from './session';
+
+/** Covers the moment between showing a nudge and its mark reaching the outbox. */
+const claimed = new Set();
+
+/** The mark goes through the outbox, so it outlasts a restart with no connection. */
+export const markShown = (ledger, { id }) =>
+  ledger.update('nudges', id, { shown: true }, { label: 'A nudge you’ve seen' });
+
+export async function showNudges(ledger) {
+  if (useNotifications.getState().permission !== 'granted') return;
+
+  for (const nudge of waitingNudges(ledger.store.getState().book, dateToDay(new Date()))) {
+    if (claimed.has(nudge.id)) continue;
+    claimed.add(nudge.id);
+    const shown = await notify({ id: nudge.id, tab: 'Budgets', ...describeNudge(nudge) });
+    if (useSession.getState().ledger !== ledger) return;
+    if (shown) await markShown(ledger, nudge);
+    else claimed.delete(nudge.id);
+  }
+}
