@@ -29,7 +29,7 @@ export function waitingNudges({ nudges, profile }, today) {
 }
 
 export function describeNudge({ category, spent_cents: spentCents, limit_cents: limitCents }) {
-  const spent = `You’ve spent ${formatShortMoney(spentCents)} of ${formatShortMoney(limitCents)}`;
+  const spent = `Spending hit ${formatShortMoney(spentCents)} of ${formatShortMoney(limitCents)}`;
   return {
     title: category ? `Over your ${capitalize(category)} budget` : 'Weekly limit reached',
     body: `${spent} this week. Monday is a fresh start.`,

@@ -34,7 +34,7 @@ export function BudgetSheet({ budget, close }) {
         <Banner
           tone="info"
           icon="bulb"
-          message={`You usually spend about ${suggestion} a week on this.`}
+          message={`Your usual week is about ${suggestion}.`}
           action={`Use ${suggestion}`}
           onAction={() => form.fill({ weekly_cents: plainDollars(suggestedCents) })}
         />
