@@ -16,6 +16,8 @@ export const FINDER_MONTHS = 25;
 /** Bounds the work for a merchant that is visited every day. */
 const MAX_CHARGES = 300;
 
+const CHARGES_PER_SKIP = 4;
+
 /** Each merchant's charges, newest first. "Spotify" and "SPOTIFY USA 877-778" are one merchant. */
 function byMerchant(charges) {
   const spellings = [...groupBy(charges, (charge) => charge.merchant)].map(([name, group]) => ({
@@ -40,7 +42,7 @@ function byMerchant(charges) {
     );
 }
 
-/** Follows a rhythm back in time, by the likest price at each step. One charge may be missing. */
+/** Follows a rhythm back in time, by the likest price at each step. A few charges may be missing. */
 function trace(newest, charges, { cadence, gap: [shortest, longest] }) {
   const series = [newest];
   function stepBack(skipped) {
@@ -53,15 +55,15 @@ function trace(newest, charges, { cadence, gap: [shortest, longest] }) {
       .sort((a, b) => unlikeness(a) - unlikeness(b))[0];
   }
 
-  let maySkip = cadence === 'weekly' || cadence === 'monthly';
+  let skipFrom = cadence === 'weekly' || cadence === 'monthly' ? 0 : Infinity;
   for (;;) {
     const isSamePrice = (charge) => charge?.amount_cents === series.at(-1).amount_cents;
     const previous = stepBack(0);
-    const beforeThat = maySkip ? stepBack((shortest + longest) / 2) : undefined;
+    const beforeThat = series.length >= skipFrom ? stepBack((shortest + longest) / 2) : undefined;
     const skips = !previous || (isSamePrice(beforeThat) && !isSamePrice(previous));
     if (skips && !beforeThat) return series;
     series.push(skips ? beforeThat : previous);
-    maySkip &&= !skips;
+    if (skips) skipFrom = series.length + CHARGES_PER_SKIP;
   }
 }
 

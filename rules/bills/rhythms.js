@@ -16,6 +16,8 @@ export const RHYTHMS = [
 
 export const median = (numbers) => [...numbers].sort((a, b) => a - b)[numbers.length >> 1];
 
+export const mean = (numbers) => numbers.reduce((sum, number) => sum + number) / numbers.length;
+
 const shareOf = (items, holds) => items.filter(holds).length / items.length;
 
 /** The days between charges that are `step` apart in a series, which is newest first. */
@@ -32,7 +34,7 @@ const slips = (series, period) =>
 
 function holdsPeriod(series, period, slack) {
   const all = slips(series.slice(0, 12), period);
-  const usual = (median(all) + all.reduce((sum, slip) => sum + slip) / all.length) / 2;
+  const usual = (median(all) + mean(all)) / 2;
   return shareOf(all, (slip) => isNear(slip, usual, slack)) >= 0.8;
 }
 
