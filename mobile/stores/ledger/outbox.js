@@ -3,8 +3,11 @@
  *
  * An entry has the `request` to send, and its `effect` ('put', 'patch' or 'remove') with `fields` on
  * the record that `kind` and `id` name. `refusal` is the server's reason, once it has said no.
+ * One with a `photo` (`{name, uri}`) sends that as its body, from a copy that `photos` keeps.
  */
 import { PlainError } from '../../services/api.js';
+
+const PHOTO_TIMEOUT_MS = 120_000;
 
 export const sameRecord = (a, b) => a.kind === b.kind && a.id === b.id;
 
@@ -17,16 +20,19 @@ function readEntry([key, text]) {
   }
 }
 
-export function createOutbox(storage, studentId, state) {
+export function createOutbox(storage, studentId, state, photos) {
   const prefix = `outbox:${studentId}:`;
   const storedKeys = async () =>
     (await storage.getAllKeys()).filter((key) => key.startsWith(prefix)).sort();
   const entries = () => state.get().outbox;
   let lastNumber = 0;
 
-  async function store(entry) {
+  const store = (entry) => storage.setItem(entry.key, JSON.stringify(entry));
+
+  async function storeNew(entry) {
     try {
-      await storage.setItem(entry.key, JSON.stringify(entry));
+      if (entry.photo) await photos.keep(entry.photo.name, entry.photo.uri);
+      await store(entry);
     } catch {
       throw new PlainError('This device’s storage is full. Free some space, then try again.');
     }
@@ -43,6 +49,7 @@ export function createOutbox(storage, studentId, state) {
 
   async function unstore(gone) {
     if (gone.length > 0) await storage.multiRemove(gone.map(({ key }) => key));
+    await Promise.allSettled(gone.map(({ photo }) => photo && photos.remove(photo.name)));
   }
 
   /** Without its create, the later changes to a record have nothing to change. */
@@ -79,11 +86,18 @@ export function createOutbox(storage, studentId, state) {
       lastNumber = Math.max(lastNumber + 1, Date.now());
       const key = prefix + String(lastNumber).padStart(15, '0');
       const entry = { ...change, key, queuedAt: new Date().toISOString() };
-      await store(entry);
+      await storeNew(entry);
 
       const refused = entries().find((other) => other.refusal && sameRecord(other, entry));
       if (refused) await answerRefusal(refused, entry);
       state.set({ outbox: [...entries(), entry] });
+    },
+
+    /** Null when the entry's photo is no longer on the device. */
+    async requestOf({ request, photo }) {
+      if (!photo) return request;
+      const data = await photos.formOf(photo.name);
+      return data && { ...request, data, timeout: PHOTO_TIMEOUT_MS };
     },
 
     refuse: (entry, refusal) => replace({ ...entry, refusal }),
@@ -91,6 +105,6 @@ export function createOutbox(storage, studentId, state) {
     discard,
     hide,
     unstore,
-    erase: async () => unstore((await storedKeys()).map((key) => ({ key }))),
+    erase: async () => unstore([...entries(), ...(await storedKeys()).map((key) => ({ key }))]),
   };
 }

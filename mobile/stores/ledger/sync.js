@@ -45,13 +45,20 @@ export function createSync({ api, state, cache, outbox, timeZone }) {
     );
   }
 
+  async function send(entry) {
+    const request = await outbox.requestOf(entry);
+    if (!request) return outbox.refuse(entry, 'That photo is no longer on this device.');
+    await api.request(request);
+    accepted.push(entry);
+  }
+
   async function replay() {
     for (let entry; !stopped && (entry = nextToSend());) {
       try {
-        await api.request(entry.request);
-        accepted.push(entry);
+        await send(entry);
       } catch (error) {
-        if (!isVerdict(error)) throw error;
+        // The day's limit on photos must not hold up everything else until tomorrow.
+        if (!isVerdict(error) && !(entry.photo && error.code === 'too_often')) throw error;
         if (error.status === 404 && entry.request.method === 'DELETE') accepted.push(entry);
         else if (!stopped) await outbox.refuse(entry, error.message);
       }
