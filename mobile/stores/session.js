@@ -6,6 +6,7 @@ import { createApi } from '../services/api';
 import { eraseCredentials, loadCredentials, saveCredentials } from '../services/credentials';
 import { deviceTimeZone } from '../services/device';
 import { watchForChanges } from '../services/live';
+import * as photos from '../services/queuedPhotos';
 import { openLedger } from './ledger';
 import { closeAllModals } from './modals';
 
@@ -39,6 +40,7 @@ async function enter({ token, studentId }, profile) {
     profile,
     api,
     storage: AsyncStorage,
+    photos,
     timeZone: deviceTimeZone,
   });
 

@@ -16,7 +16,7 @@ const IRREGULAR_PATHS = { meal_plans: '/meal-plan' };
 const pathOf = (kind) => IRREGULAR_PATHS[kind] ?? `/${kind.replaceAll('_', '-')}`;
 
 /** `profile` is given at sign-in; at a later launch it comes from the cache. */
-export async function openLedger({ studentId, profile, api, storage, timeZone }) {
+export async function openLedger({ studentId, profile, api, storage, photos, timeZone }) {
   const store = createStore(() => ({
     profile,
     /** `{kind: {id: record}}`. A record removed since launch is null. */
@@ -39,7 +39,7 @@ export async function openLedger({ studentId, profile, api, storage, timeZone })
   };
 
   const cache = createCache(storage, studentId);
-  const outbox = createOutbox(storage, studentId, state);
+  const outbox = createOutbox(storage, studentId, state, photos);
   const { sync, stop } = createSync({ api, state, cache, outbox, timeZone });
   state.set({ ...(await cache.load()), outbox: await outbox.load() });
 
