@@ -11,6 +11,8 @@ export const TODAY = '2026-10-07';
 export const TIME_ZONE = 'America/Los_Angeles';
 export const PASSWORD = 'a long password';
 
+export const dayInCalifornia = (time) => time.toLocaleDateString('en-CA', { timeZone: TIME_ZONE });
+
 /** A running clock that starts from `NOW`, or from where it is `set`. */
 function createClock() {
   let offset;
@@ -50,7 +52,7 @@ export async function startTestServer({ settings, ...options } = {}) {
     settings: { PORT: 0, DATABASE_URL: database.url, ...settings },
     log: pino({}, { write }),
     clock,
-    today: () => clock.now().toLocaleDateString('en-CA', { timeZone: TIME_ZONE }),
+    today: () => dayInCalifornia(clock.now()),
     ...options,
   });
 
