@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { linkBank } from '../../dev/link-bank.js';
+import { lunch } from './support/banks.js';
 import { serverForFile } from './support/server.js';
 
 const server = await serverForFile();
@@ -71,6 +73,17 @@ test('a lowered weekly limit nudges', async () => {
   await student.eat(18_00);
   await student.patch('/profile', { weekly_limit_cents: 18_00 });
   assert.deepEqual(await student.nudged(), [null]);
+});
+
+test('a bank sync nudges once the charge has posted', async () => {
+  const student = await budgeter();
+  const rows = [lunch({ id: 'p1', amount: 25, pending: true })];
+  const { login, sync } = await linkBank(server, student, { rows });
+  assert.deepEqual(await student.nudged(), []);
+
+  login.post('p1');
+  await Promise.all([sync(), sync()]);
+  assert.deepEqual(await student.nudged(), ['food']);
 });
 
 test('a queue replayed twice, all at once, nudges once', async () => {
