@@ -35,10 +35,11 @@ function charges(book, range) {
 /** The rows that make up spending in a range, or in the whole book. Refunds are negative. */
 export const spendingRows = (book, range) => charges(book, range).filter((row) => !row.pending);
 
-/** The book cut down to the whole weeks that a range touches, since bills are matched by week. */
-function weeksAround(book, range) {
+/** The ids kept out of the limit in the whole weeks that a range touches. */
+export function keptOutAround(book, range) {
   const weeks = { from: weekOf(range.from).from, to: weekOf(range.to).to };
-  return { ...book, transactions: book.transactions.filter((row) => isWithin(row.date, weeks)) };
+  const transactions = book.transactions.filter((row) => isWithin(row.date, weeks));
+  return keptOutIds({ ...book, transactions });
 }
 
 /**
@@ -47,7 +48,7 @@ function weeksAround(book, range) {
  */
 export function limitRows(book, range) {
   const rows = charges(book, range);
-  const keptOut = keptOutIds(range ? weeksAround(book, range) : book);
+  const keptOut = range ? keptOutAround(book, range) : keptOutIds(book);
   const limited = rows.filter((row) => !keptOut.has(row.id));
   const covered = new Set(book.transactions.map((row) => row.duplicate_of));
   return {

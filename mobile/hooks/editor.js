@@ -5,7 +5,7 @@ import { randomUUID } from 'expo-crypto';
 import { useMemo, useState } from 'react';
 import { confirm } from '../stores/modals';
 import { toastSuccess } from '../stores/toast';
-import { useLedger } from './data';
+import { useLedger, useRecords } from './data';
 import { useSubmitForm } from './form';
 import { useToday } from './today';
 
@@ -29,7 +29,10 @@ export function useEditor({ transaction, draft = {}, source, onDone }) {
   const today = useToday();
   const [id] = useState(() => transaction?.id ?? randomUUID());
   const [steps, setSteps] = useState({});
+  const [amountChecks] = useState(() => new Set());
+  const stepsToRun = Object.values(steps).filter(Boolean);
 
+  const isSplit = useRecords('splits').some((split) => split.transaction_id === id);
   const fromBank = transaction?.source === 'bank';
   // After a flight west, a saved row can be dated a day that has not come yet.
   const latestDay = transaction?.date > today ? transaction.date : today;
@@ -41,16 +44,25 @@ export function useEditor({ transaction, draft = {}, source, onDone }) {
 
   async function save(entry) {
     const saved = { ...UNCONFIRMED, id, source, ...transaction, ...entry };
+    const message = [...amountChecks].map((check) => check(saved)).find(Boolean);
+    if (message && !fromBank)
+      return form.setError('amount_cents', { message }, { shouldFocus: true });
+
     const label = labelOf(saved);
+    const more = stepsToRun.some((step) => step.changesWhatCounts) && { more_to_come: true };
     if (transaction) {
       const changes = editedFields(entry, defaults, today);
       const worthSending = Object.keys(changes).length > 0 || transaction.upload === 'failed';
-      if (worthSending) await ledger.update('transactions', id, changes, { label });
+      if (worthSending) await ledger.update('transactions', id, { ...changes, ...more }, { label });
     } else {
-      await ledger.create('transactions', { id, source, ...entry }, { label, shown: UNCONFIRMED });
+      await ledger.create(
+        'transactions',
+        { id, source, ...entry, ...more },
+        { label, shown: UNCONFIRMED },
+      );
     }
 
-    for (const step of Object.values(steps)) await step?.(saved);
+    for (const { run } of stepsToRun) await run(saved);
     toastSuccess(`Saved ${label}`);
     onDone(saved);
   }
@@ -59,7 +71,7 @@ export function useEditor({ transaction, draft = {}, source, onDone }) {
     const label = labelOf(transaction);
     const question = {
       title: 'Delete this transaction?',
-      message: label,
+      message: isSplit ? `${label}. What your friends owe on it goes too.` : label,
       action: 'Delete',
       destructive: true,
     };
@@ -78,8 +90,17 @@ export function useEditor({ transaction, draft = {}, source, onDone }) {
     latestDay,
     form,
     remove,
-    unsaved: form.dirty || Object.values(steps).some(Boolean),
-    /** Has Save also run `step(savedTransaction)`. A later call with that name replaces it. */
-    onSave: (name, step) => setSteps((others) => ({ ...others, [name]: step })),
+    unsaved: form.dirty || stepsToRun.length > 0,
+    /**
+     * Has Save also call `run(savedTransaction)`. A later call with that name replaces it. Nudges
+     * wait for a step that has the option `changesWhatCounts`.
+     */
+    onSave: (name, run, options) =>
+      setSteps((others) => ({ ...others, [name]: run && { run, ...options } })),
+    /** Has Save stop when `check(transaction)` returns a message. Returns a function that undoes this. */
+    checkAmount(check) {
+      amountChecks.add(check);
+      return () => void amountChecks.delete(check);
+    },
   };
 }

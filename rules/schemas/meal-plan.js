@@ -4,21 +4,20 @@ import { addMonths } from '../days.js';
 import { MAX_BALANCES, MEAL_PLAN_UNITS } from '../meal-plan.js';
 import { cents, day, id, oneOf, record } from './fields.js';
 
-const MAX_SWIPES = 999;
 const MAX_COVERED = 200;
 
 const unit = oneOf('Unit', MEAL_PLAN_UNITS);
 
-/** An amount in each unit. */
-export const planAmount = {
-  dollars: (label) => cents(label).min(0, `${label} can’t be below zero.`),
-  swipes: (label) =>
-    z.int(`${label} must be a whole number of swipes, up to ${MAX_SWIPES}.`).min(0).max(MAX_SWIPES),
-};
+// Both are cents or swipes, by the plan's unit.
+export const planAmount = cents('The balance').min(0, 'The balance can’t be below zero.');
+export const weeklyAllowance = cents('The weekly amount').min(
+  1,
+  'The weekly amount can’t be zero.',
+);
 
 const balances = z
   .array(
-    record({ date: day(), amount: planAmount.dollars('The balance') }),
+    record({ date: day(), amount: planAmount }),
     `Balances must be a list of 1 to ${MAX_BALANCES}.`,
   )
   .min(1)
@@ -30,10 +29,7 @@ const balances = z
 
 const planFields = {
   expires_on: day('Expiry'),
-  weekly_allowance: planAmount
-    .dollars('The weekly amount')
-    .min(1, 'The weekly amount can’t be zero.')
-    .nullable(),
+  weekly_allowance: weeklyAllowance.nullable(),
   reset_weekday: z.int('The reset day must be from 1 (Monday) to 7 (Sunday).').min(1).max(7),
   balances,
   covered_ids: z
@@ -52,6 +48,8 @@ export const newMealPlan = record({
 export const mealPlanChanges = record(planFields).partial();
 
 export const newMealPlanCharge = record({ transaction_id: id('The transaction'), unit });
+
+export const mealPlanChargeChanges = record({ unit });
 
 /** The rule that depends on the student's own calendar. Returns a message, or null. */
 export function expiryProblem(expiresOn, today) {

@@ -21,7 +21,7 @@ const share = record({
   amount_cents: shareAmount.nullable().default(null),
 });
 
-const shares = z
+export const shareList = z
   .array(share, 'Shares must be a list.')
   .min(1, 'Add at least one friend.')
   .max(MAX_FRIENDS, `A purchase can be split with at most ${MAX_FRIENDS} friends.`)
@@ -34,10 +34,10 @@ const shares = z
     'Each share needs an id of its own.',
   );
 
-export const newSplit = record({ transaction_id: id('The transaction'), shares });
+export const newSplit = record({ transaction_id: id('The transaction'), shares: shareList });
 
 export const splitChanges = record({
-  shares,
+  shares: shareList,
   declined_ids: z
     .array(id(), 'Declined payments must be a list.')
     .max(MAX_DECLINED, `At most ${MAX_DECLINED} payments can be declined.`),

@@ -3,6 +3,7 @@ import { isPurchase } from '@quarterjar/rules/attachments';
 import {
   expiryProblem,
   mealPlanChanges,
+  mealPlanChargeChanges,
   newMealPlan,
   newMealPlanCharge,
 } from '@quarterjar/rules/schemas/meal-plan';
@@ -29,6 +30,7 @@ const charges = attachment({
   table: 'meal_plan_charges',
   noun: 'meal plan charge',
   create: newMealPlanCharge,
+  update: mealPlanChargeChanges,
   check(row) {
     if (isPurchase(row)) return;
     throw invalid('transaction_id', 'Only money spent in dollars can be paid with a meal plan.');

@@ -28,5 +28,9 @@ export const examples = {
   'DELETE /meal-plan/:id': aPlan,
   'GET /meal-plan-charges': aCharge,
   'POST /meal-plan-charges': async (student) => ({ body: await chargeFields(student) }),
+  'PATCH /meal-plan-charges/:id': async (student) => ({
+    ...(await aCharge(student)),
+    body: { unit: 'swipes' },
+  }),
   'DELETE /meal-plan-charges/:id': aCharge,
 };

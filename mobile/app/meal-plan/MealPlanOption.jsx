@@ -1,1 +1,44 @@
-export const MealPlanOption = () => null;
+import { Chip, Chips } from '../../components/Chip';
+import { Segmented } from '../../components/Segmented';
+import { Text } from '../../components/Text';
+import { useEditedAmount } from '../../hooks/editedAmount';
+import { useChargeDraft } from '../../hooks/mealPlan';
+import { useColors } from '../../hooks/theme';
+import { unitOption } from './wording';
+
+/** The editor's choice, for a student who has a meal plan. */
+export function MealPlanOption({ editor }) {
+  const tint = useColors().category.food;
+  const { spent } = useEditedAmount(editor);
+  const { unit, charge, units, choose } = useChargeDraft(editor);
+  if (!charge && !(spent && units.length > 0)) return null;
+
+  return (
+    <>
+      <Chips>
+        <Chip
+          role="checkbox"
+          aria-checked={Boolean(unit)}
+          selected={Boolean(unit)}
+          icon={unit ? 'checkmark' : 'restaurant'}
+          tint={tint}
+          title="Paid with meal plan"
+          onPress={() => choose(unit ? undefined : (charge?.unit ?? units[0]))}
+        />
+        {unit && (
+          <Text size="caption" color="muted">
+            Not counted as spending
+          </Text>
+        )}
+      </Chips>
+      {unit && units.length > 1 && (
+        <Segmented
+          label="Which plan"
+          options={units.map(unitOption)}
+          value={unit}
+          onChange={choose}
+        />
+      )}
+    </>
+  );
+}
