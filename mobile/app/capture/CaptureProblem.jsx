@@ -8,13 +8,14 @@ import { messageOf } from '../../services/api';
 import { openSettings } from '../../services/systemSettings';
 import { enterManually } from './toEditor';
 
-/** A whole sheet, named `screen`. */
-const CaptureProblem = ({ screen, action, onAction, ...problem }) => (
+/** A whole sheet, named `screen`. Its `children` are further buttons. */
+const CaptureProblem = ({ screen, action, onAction, children, ...problem }) => (
   <Sheet
     title={screen}
     footer={
       <>
         {action && <Button title={action} onPress={() => onAction()} />}
+        {children}
         <Button title="Manual" variant={action ? 'quiet' : 'primary'} onPress={enterManually} />
       </>
     }
