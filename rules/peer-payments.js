@@ -31,18 +31,23 @@ function personIn(text) {
 /** The payment app that a text mentions, or undefined. */
 export const paymentAppIn = (text) => APPS.find(([, pattern]) => pattern.test(text))?.[0];
 
-/** "Venmo to Sam Lee" or "Zelle from Ana Ruiz"; only "Venmo" when the descriptor names nobody. */
-export function peerPaymentName(app, descriptor, { sent }) {
+/**
+ * "Venmo to Sam Lee" or "Zelle from Ana Ruiz"; only "Venmo" when nobody is named. `party` is the
+ * merchant name that came with the descriptor, which may be the person or just the app again.
+ */
+export function peerPaymentName(app, descriptor, { sent, party }) {
   const [, pattern] = APPS.find(([name]) => name === app);
-  const person = personIn(tidyDescriptor(descriptor).split(pattern).at(-1));
+  const afterApp = tidyDescriptor(descriptor).split(pattern).at(-1);
+  const person = party && !paymentAppIn(party) ? party : personIn(afterApp);
   return person ? `${app} ${sent ? 'to' : 'from'} ${person}` : app;
 }
 
-const NAMED_PAYMENT = new RegExp(`^(?:${APPS.map(([name]) => name).join('|')}) (?:to|from) (.+)`);
+const APP_NAMES = [...APPS.map(([name]) => name), 'PayPal'];
+const NAMED_PAYMENT = new RegExp(`^(?:${APP_NAMES.join('|')}) (?:to|from) (.+)`);
 
 /** The other person in a bank row's merchant, or undefined. */
 export const personOf = (merchant) => NAMED_PAYMENT.exec(merchant)?.[1];
 
 /** A payment that names only the app says nothing about the next one, so it makes no rule. */
 export const canRememberMerchant = (row) =>
-  row.source === 'bank' && (row.transfer_kind !== 'peer' || Boolean(personOf(row.merchant)));
+  row.source === 'bank' && !APP_NAMES.includes(row.merchant);

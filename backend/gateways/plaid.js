@@ -1,6 +1,7 @@
 /** Plaid, through its official client. Answers keep Plaid's own field names. */
 import { Configuration, PlaidApi } from 'plaid';
 import { ServiceError } from '../lib/service-error.js';
+import { ANSWERS } from './plaid-answers.js';
 import { createWebhookVerifier } from './plaid-webhooks.js';
 
 // Both are Plaid's maximum. The length of history is fixed for the life of an Item.
@@ -20,8 +21,8 @@ export function createPlaid(settings) {
     }),
   );
 
-  /** Calls one endpoint. An answer that lacks a `required` field counts as a failure. */
-  async function call(endpoint, request, required = []) {
+  /** Calls one endpoint. An answer that we could not use counts as a failure. */
+  async function call(endpoint, request) {
     const signal = AbortSignal.timeout(settings.SERVICE_TIMEOUT_MS);
     const { data, status } = await api[endpoint](request, { signal }).catch(({ response }) => {
       throw new ServiceError('plaid', {
@@ -31,7 +32,7 @@ export function createPlaid(settings) {
         requestId: response?.data?.request_id,
       });
     });
-    if (required.some((field) => (data?.[field] ?? null) === null)) {
+    if (!ANSWERS[endpoint].safeParse(data).success) {
       throw new ServiceError('plaid', { code: 'UNREADABLE_ANSWER', status });
     }
     return data;
@@ -40,51 +41,42 @@ export function createPlaid(settings) {
   return {
     /** Starts a Hosted Link session. With an `accessToken` it re-authenticates that Item. */
     createLink: ({ userId, accessToken, webhookUrl, completionUrl, inAuthSheet }) =>
-      call(
-        'linkTokenCreate',
-        {
-          client_name: 'Quarterjar',
-          language: 'en',
-          country_codes: ['US'],
-          user: { client_user_id: userId },
-          hosted_link: {
-            completion_redirect_uri: completionUrl,
-            ...(inAuthSheet && { is_mobile_app: true }),
-          },
-          ...(inAuthSheet && { redirect_uri: settings.PLAID_REDIRECT_URI }),
-          webhook: webhookUrl,
-          ...(accessToken
-            ? { access_token: accessToken }
-            : { products: ['transactions'], transactions: { days_requested: HISTORY_DAYS } }),
+      call('linkTokenCreate', {
+        client_name: 'Quarterjar',
+        language: 'en',
+        country_codes: ['US'],
+        user: { client_user_id: userId },
+        hosted_link: {
+          completion_redirect_uri: completionUrl,
+          ...(inAuthSheet && { is_mobile_app: true }),
         },
-        ['link_token', 'hosted_link_url'],
-      ),
+        ...(inAuthSheet && { redirect_uri: settings.PLAID_REDIRECT_URI }),
+        webhook: webhookUrl,
+        ...(accessToken
+          ? { access_token: accessToken }
+          : { products: ['transactions'], transactions: { days_requested: HISTORY_DAYS } }),
+      }),
 
     getLink: (linkToken) => call('linkTokenGet', { link_token: linkToken }),
 
-    exchange: (publicToken) =>
-      call('itemPublicTokenExchange', { public_token: publicToken }, ['access_token', 'item_id']),
+    exchange: (publicToken) => call('itemPublicTokenExchange', { public_token: publicToken }),
 
-    getAccounts: (accessToken) => call('accountsGet', { access_token: accessToken }, ['accounts']),
+    getAccounts: (accessToken) => call('accountsGet', { access_token: accessToken }),
 
-    getItem: (accessToken) => call('itemGet', { access_token: accessToken }, ['item']),
+    getItem: (accessToken) => call('itemGet', { access_token: accessToken }),
 
     getTransactionsPage: (accessToken, cursor) =>
-      call(
-        'transactionsSync',
-        {
-          access_token: accessToken,
-          ...(cursor && { cursor }),
-          count: PAGE_SIZE,
-          options: { personal_finance_category_version: 'v2' },
-        },
-        ['added', 'modified', 'removed', 'next_cursor', 'has_more'],
-      ),
+      call('transactionsSync', {
+        access_token: accessToken,
+        ...(cursor && { cursor }),
+        count: PAGE_SIZE,
+        options: { personal_finance_category_version: 'v2' },
+      }),
 
     removeItem: (accessToken) => call('itemRemove', { access_token: accessToken }),
 
     isGenuineWebhook: createWebhookVerifier(
-      async (keyId) => (await call('webhookVerificationKeyGet', { key_id: keyId }, ['key'])).key,
+      async (keyId) => (await call('webhookVerificationKeyGet', { key_id: keyId })).key,
     ),
   };
 }

@@ -21,6 +21,7 @@ test('money out is filed by its detailed code, then its primary, then as other',
     ['RENT_AND_UTILITIES:RENT', 'housing'],
     ['RENT_AND_UTILITIES:RENT', 'housing peer', 'ZELLE TO OAK APARTMENTS'],
     ['LOAN_PAYMENTS:CREDIT_CARD_PAYMENT', 'transfer own'],
+    ['LOAN_PAYMENTS:CREDIT_CARD_PAYMENT', 'transfer own', 'VENMO CREDIT CARD AUTOPAY'],
     ['LOAN_PAYMENTS:BNPL', 'shopping'],
     ['TRANSFER_OUT:WITHDRAWAL', 'transfer own'],
     ['TRANSFER_OUT:ACCOUNT_TRANSFER', 'transfer peer', 'VENMO PAYMENT'],
@@ -52,6 +53,15 @@ test('money in lowers spending only when it is a refund', () => {
   ]) {
     assert.equal(filed(code, -10, name), expected, code);
   }
+});
+
+test('a row is named by Plaid’s merchant, else by its descriptor', () => {
+  const nameOf = (name, merchant_name) => toBankRow({ name, merchant_name, amount: 5 }).merchant;
+  assert.equal(nameOf('SQ *PHILZ 0042', 'Philz Coffee'), 'Philz Coffee');
+  assert.equal(nameOf('SQ *PHILZ 0042', null), 'Philz');
+  assert.equal(nameOf('VENMO PAYMENT 1029', 'Maya Chen'), 'Venmo to Maya Chen');
+  assert.equal(nameOf('VENMO *MAYA CHEN', 'Venmo'), 'Venmo to Maya Chen');
+  assert.equal(nameOf(' ', null), 'Bank transaction');
 });
 
 test('amounts become exact cents, and halves round away from zero', () => {

@@ -49,7 +49,7 @@ function netChanges(pages) {
 /** Only a label depends on this, so a sync does not fail for it. */
 async function lastReachedBank(plaid, accessToken) {
   const item = await plaid.getItem(accessToken).catch(() => null);
-  return item?.status?.transactions?.last_successful_update;
+  return item?.status.transactions.last_successful_update;
 }
 
 export async function fetchUpdate(plaid, accessToken, cursor) {

@@ -53,6 +53,9 @@ const EARNINGS = /\b(?:payroll|paycheck|direct dep|dir dep|payout|fin(?:ancial)?
 const OWN_MONEY =
   /^(?:TRANSFER_(?:IN|OUT)_(?:ACCOUNT_TRANSFER|SAVINGS|INVESTMENT|CRYPTO|WITHDRAWAL)|LOAN_PAYMENTS_CREDIT_CARD)/;
 
+/** A fee can mention a payment app, and Venmo also issues a credit card. */
+const NEVER_PEERS = ['BANK_FEES', 'LOAN_PAYMENTS'];
+
 function mappedCategory({ primary, detailed }) {
   if (!Object.hasOwn(CATEGORIES, primary)) return undefined;
   const [category, exceptions] = CATEGORIES[primary];
@@ -79,7 +82,7 @@ function isOwnMoney({ primary, detailed }, { incoming, descriptor }) {
 export function classify({ personal_finance_category: given, amount, name }, app) {
   const code = { primary: given?.primary ?? '', detailed: given?.detailed ?? '' };
   const peer =
-    code.detailed.endsWith('_FROM_APPS') || (Boolean(app) && code.primary !== 'BANK_FEES');
+    code.detailed.endsWith('_FROM_APPS') || (Boolean(app) && !NEVER_PEERS.includes(code.primary));
   const facts = { incoming: amount < 0, peer, descriptor: name ?? '' };
   const ownKind = isOwnMoney(code, facts) ? 'own' : null;
   return { category: categoryOf(code, facts), transfer_kind: peer ? 'peer' : ownKind };

@@ -12,8 +12,9 @@ const currencyOf = (money) => money.iso_currency_code ?? money.unofficial_curren
 
 function merchantOf({ merchant_name, name, amount }, app) {
   const descriptor = name ?? '';
-  if (app) return peerPaymentName(app, descriptor, { sent: amount > 0 });
-  return tidyDescriptor(merchant_name ?? '') || readableMerchant(descriptor) || 'Bank transaction';
+  const party = tidyDescriptor(merchant_name ?? '');
+  if (app) return peerPaymentName(app, descriptor, { sent: amount > 0, party });
+  return party || readableMerchant(descriptor) || 'Bank transaction';
 }
 
 export function toBankRow(transaction) {

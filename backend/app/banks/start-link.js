@@ -1,10 +1,10 @@
 /** Starts a Hosted Link session, for a new bank or to sign in to one again. */
-import { defineLimit, HOUR } from '../core/limits.js';
+import { APP_RETURN_URL, LINK_DONE_PATH } from '@quarterjar/rules/bank-link';
 import { conflict, notFound } from '../core/errors.js';
+import { defineLimit, HOUR } from '../core/limits.js';
 import { recordItemError } from './item-errors.js';
 import { storedBank } from './queries.js';
 import { unseal } from './tokens.js';
-import { APP_RETURN_URL, LINK_DONE_PATH } from '@quarterjar/rules/bank-link';
 
 const linkStarts = defineLimit({
   name: 'link',

@@ -1,9 +1,9 @@
 /** Writes what a sync fetched, in a few statements however many rows there are. */
 import { merchantKey } from '@quarterjar/rules/text';
 import { isAnyOf } from '../core/database.js';
+import { touchedIds } from '../core/write.js';
 import { remergeEntries, restoreEntries } from '../duplicates/merging.js';
 import { refile } from '../merchant-rules/refile.js';
-import { touchedIds } from '../core/write.js';
 import { identifyRows } from './identify-rows.js';
 
 /** All that the bank decides about a row. The rest is the student's, and no sync writes it. */
