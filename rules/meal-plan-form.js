@@ -19,8 +19,8 @@ export const toTypedAmount = (unit, amount) =>
 
 export const balanceForm = (unit) => z.object({ balance: TYPED[unit] });
 
-/** The fields for a plan's figures. One that has expired starts afresh. */
-export function toPlanFields({ unit, plan, left, status }) {
+/** The fields for a plan's figures. A new or expired one is offered the day that the term ends. */
+export function toPlanFields({ unit, plan, left, status }, termEndsOn = null) {
   const current = plan && status !== 'expired';
   return {
     unit,
@@ -28,7 +28,7 @@ export function toPlanFields({ unit, plan, left, status }) {
     weekly_allowance: plan?.weekly_allowance ? toTypedAmount(unit, plan.weekly_allowance) : '',
     reset_weekday: plan?.reset_weekday ?? 1,
     balance: current ? toTypedAmount(unit, left) : '',
-    expires_on: current ? plan.expires_on : null,
+    expires_on: current ? plan.expires_on : termEndsOn,
   };
 }
 

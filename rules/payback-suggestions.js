@@ -40,13 +40,13 @@ const FITS = {
 /** The friends whose debts a row fits, each with only the debts that it could pay. */
 function payersOf(row, friends, fits) {
   const lastDay = addDays(row.date, DAYS_EARLY);
-  const isPayable = (debt) => debt.owedCents > 0 && debt.purchase.date <= lastDay;
-  const fitsRow = (owed) => fits(-row.amount_cents, owed);
-  return friends
-    .map((friend) => ({ ...friend, debts: friend.debts.filter(isPayable) }))
-    .filter(({ debts }) =>
-      [totalOwed(debts), ...debts.map((debt) => debt.owedCents)].some(fitsRow),
-    );
+  const cents = -row.amount_cents;
+  return friends.flatMap(({ name, openDebts }) => {
+    const debts = openDebts.filter((debt) => debt.purchase.date <= lastDay);
+    const fitting =
+      fits(cents, totalOwed(debts)) || debts.some((debt) => fits(cents, debt.owedCents));
+    return fitting ? { name, debts } : [];
+  });
 }
 
 /** What a friend paid by hand on each day. One payment may have settled several debts. */
@@ -64,7 +64,8 @@ function suggestionFor(row, friends) {
   const sender = personOf(row.merchant);
   const words = sender && wordsOf(sender);
   const named = friends.filter((friend) => sender && mayBeSamePerson(friend.words, words));
-  const around = { from: addDays(row.date, -DAYS_TO_ARRIVE), to: addDays(row.date, DAYS_EARLY) };
+  const isNear = ({ date }) =>
+    isWithin(date, { from: addDays(row.date, -DAYS_TO_ARRIVE), to: addDays(row.date, DAYS_EARLY) });
 
   return {
     row,
@@ -73,8 +74,8 @@ function suggestionFor(row, friends) {
         ? payersOf(row, named, FITS.friend)
         : payersOf(row, friends, sender ? FITS.stranger : FITS.unnamed),
     recorded: (sender ? named : friends)
-      .flatMap((friend) => friend.byHand)
-      .find(({ cents, date }) => cents === -row.amount_cents && isWithin(date, around)),
+      .flatMap((friend) => friend.byHand.get(-row.amount_cents) ?? [])
+      .find(isNear),
   };
 }
 
@@ -84,9 +85,10 @@ function suggestionFor(row, friends) {
  */
 export function suggestedPaybacks(book) {
   const friends = friendsIn(book).map((friend) => ({
-    ...friend,
+    name: friend.name,
     words: wordsOf(friend.name),
-    byHand: paymentsByHand(friend),
+    openDebts: friend.debts.filter((debt) => debt.owedCents > 0),
+    byHand: groupBy(paymentsByHand(friend), (payment) => payment.cents),
   }));
   if (friends.length === 0) return [];
 

@@ -20,8 +20,8 @@ function debtsIn(book) {
     .sort(oldestFirst)
     .flatMap((split) =>
       debtsOfSplit(split, split.purchase.amount_cents, paybacks.get(split.id)).map((debt) => ({
-        ...debt,
         purchase: split.purchase,
+        ...debt,
       })),
     );
 }

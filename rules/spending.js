@@ -29,7 +29,7 @@ function charges(book, range) {
     .filter((row) => !range || isWithin(row.date, range))
     .filter((row) => row.currency === 'USD' && isSpendingCategory(row.category))
     .filter((row) => !leftOut.has(row.id))
-    .map((row) => ({ ...row, spent_cents: ownShareOf(row) }));
+    .map((row) => ({ spent_cents: ownShareOf(row), ...row }));
 }
 
 /** The rows that make up spending in a range, or in the whole book. Refunds are negative. */

@@ -32,7 +32,9 @@ export function useEditor({ transaction, draft = {}, source, onDone }) {
   const [amountChecks] = useState(() => new Set());
   const stepsToRun = Object.values(steps).filter(Boolean);
 
-  const isSplit = useRecords('splits').some((split) => split.transaction_id === id);
+  const isOfRow = (record) => record.transaction_id === id;
+  const split = useRecords('splits').find(isOfRow);
+  const charge = useRecords('meal_plan_charges').find(isOfRow);
   const fromBank = transaction?.source === 'bank';
   // After a flight west, a saved row can be dated a day that has not come yet.
   const latestDay = transaction?.date > today ? transaction.date : today;
@@ -71,12 +73,15 @@ export function useEditor({ transaction, draft = {}, source, onDone }) {
     const label = labelOf(transaction);
     const question = {
       title: 'Delete this transaction?',
-      message: isSplit ? `${label}. What your friends owe on it goes too.` : label,
+      message: split ? `${label}. What your friends owe on it goes too.` : label,
       action: 'Delete',
       destructive: true,
     };
     if (!(await confirm(question))) return;
     await ledger.remove('transactions', id, { label });
+    // The server removes these with their row. Until it can be reached, the phone has to.
+    if (split) await ledger.remove('splits', split.id, { label });
+    if (charge) await ledger.remove('meal_plan_charges', charge.id, { label });
     toastSuccess(`Deleted ${label}`);
     onDone();
   }

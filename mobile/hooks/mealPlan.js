@@ -71,8 +71,9 @@ export function usePlanForm(figures, onDone) {
   }
 
   const schema = useMemo(() => planForm(today), [today]);
+  const term = book.terms.find(({ ends_on }) => ends_on >= today);
   return {
-    form: useSubmitForm({ schema, defaults: toPlanFields(figures), onSubmit: save }),
+    form: useSubmitForm({ schema, defaults: toPlanFields(figures, term?.ends_on), onSubmit: save }),
     remove,
   };
 }

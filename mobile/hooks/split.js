@@ -37,7 +37,8 @@ export function useSplitDraft(editor, totalCents) {
 
   return {
     shares,
-    debts: debtsOfSplit({ shares }, totalCents, paybacks),
+    /** Of the split as last saved, which paybacks belong to. */
+    debts: split ? debtsOfSplit(split, totalCents, paybacks) : [],
     /** With no shares, the split is removed. */
     change(newShares) {
       setDraft(newShares);

@@ -6,7 +6,7 @@ import { fixedCents } from '../splits.js';
 import { day, id, oneOf, positiveCents, record, requiredText } from './fields.js';
 
 export const MAX_FRIENDS = 20;
-export const MAX_FRIEND_LENGTH = 40;
+const MAX_FRIEND_LENGTH = 40;
 export const MAX_DECLINED = 200;
 
 export const friendName = requiredText('Name', MAX_FRIEND_LENGTH);

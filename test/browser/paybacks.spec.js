@@ -92,6 +92,15 @@ test('offline, a purchase cannot drop below its shares, and one deposit settles 
   await phone.setOffline(false);
   const settled = { kind: 'transfer', amount_cents: 3_33 };
   await expect.poll(() => student.list('/paybacks')).toMatchObject([settled, settled]);
+
+  await phone.setOffline(true);
+  await phone.tap(/^Lyft/);
+  await phone.tap('Delete');
+  await phone.sees('Lyft, $10.00. What your friends owe on it goes too.');
+  await phone.tap('Delete');
+  await phone.openTab('Budgets');
+  await phone.tap(/^Owed to you/);
+  await phone.sees('Paid for the table?');
 });
 
 test('a payment recorded by hand is matched to its bank row, and a declined row stays declined', async ({

@@ -1,6 +1,6 @@
 import { Chip, Chips } from '../../components/Chip';
+import { Stack } from '../../components/Layout';
 import { Segmented } from '../../components/Segmented';
-import { Text } from '../../components/Text';
 import { useEditedAmount } from '../../hooks/editedAmount';
 import { useChargeDraft } from '../../hooks/mealPlan';
 import { useColors } from '../../hooks/theme';
@@ -25,19 +25,16 @@ export function MealPlanOption({ editor }) {
           title="Paid with meal plan"
           onPress={() => choose(unit ? undefined : (charge?.unit ?? units[0]))}
         />
-        {unit && (
-          <Text size="caption" color="muted">
-            Not counted as spending
-          </Text>
-        )}
       </Chips>
       {unit && units.length > 1 && (
-        <Segmented
-          label="Which plan"
-          options={units.map(unitOption)}
-          value={unit}
-          onChange={choose}
-        />
+        <Stack style={{ width: '100%', marginVertical: 4 }}>
+          <Segmented
+            label="Which plan"
+            options={units.map(unitOption)}
+            value={unit}
+            onChange={choose}
+          />
+        </Stack>
       )}
     </>
   );

@@ -7,14 +7,13 @@ import { Card } from '../../components/Card';
 import { Row, Stack } from '../../components/Layout';
 import { Bar } from '../../components/Progress';
 import { Text } from '../../components/Text';
-import { TOUCH_SIZE } from '../../constants/theme';
 import { useDebtActions } from '../../hooks/paybacks';
 import { useToday } from '../../hooks/today';
 
 const HOW_SETTLED = { cash: 'paid', transfer: 'sent', write_off: 'written off' };
 
 const Line = ({ text, action, onAction }) => (
-  <Row style={{ minHeight: TOUCH_SIZE }}>
+  <Row style={!action && { paddingVertical: 8 }}>
     <Text grow size="caption" color="muted">
       {text}
     </Text>

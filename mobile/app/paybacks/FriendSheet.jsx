@@ -43,6 +43,7 @@ export function FriendSheet({ friendKey, name }) {
 
   return (
     <Sheet
+      full
       title={name}
       footer={
         owedCents > 0 && (

@@ -1,8 +1,10 @@
 /** The editor's part: split money spent, or name the friends whom money received is from. */
-import { formatMoney, sumCents } from '@quarterjar/rules/money';
+import { formatMoney } from '@quarterjar/rules/money';
+import { dividePurchase } from '@quarterjar/rules/splits';
 import { countOf } from '@quarterjar/rules/text';
 import { Chip, Chips } from '../../components/Chip';
 import { Labelled } from '../../components/Field';
+import { Stack } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { useEditedAmount } from '../../hooks/editedAmount';
 import { usePayersDraft } from '../../hooks/paybacks';
@@ -10,13 +12,16 @@ import { useSplitDraft } from '../../hooks/split';
 import { openModal } from '../../stores/modals';
 import { SplitSheet } from './SplitSheet';
 
+/** The editor lays its options side by side; these take a line of their own. */
+const ownLine = { width: '100%', marginVertical: 4 };
+
 function titleOf(shares) {
   if (shares.length > 2) return `Split with ${countOf(shares.length, 'friend')}`;
   return `Split with ${shares.map((share) => share.friend).join(' and ')}`;
 }
 
 function SplitRow({ form, totalCents, draft: { shares, debts, change } }) {
-  const ownCents = totalCents - sumCents(debts, (debt) => debt.shareCents);
+  const { ownCents } = dividePurchase(totalCents, shares);
   const open = () =>
     totalCents > 0
       ? openModal(SplitSheet, { totalCents, shares, debts, onChange: change })
@@ -30,32 +35,36 @@ function SplitRow({ form, totalCents, draft: { shares, debts, change } }) {
     );
   }
   return (
-    <ListRow
-      icon="people"
-      lines={1}
-      title={titleOf(shares)}
-      detail={`Your share is ${formatMoney(ownCents)}`}
-      onPress={open}
-    />
+    <Stack style={ownLine}>
+      <ListRow
+        icon="people"
+        lines={1}
+        title={titleOf(shares)}
+        detail={`Your share is ${formatMoney(ownCents)}`}
+        onPress={open}
+      />
+    </Stack>
   );
 }
 
 const Payers = ({ draft: { friends, chosen, toggle } }) => (
-  <Labelled label="Is a friend paying you back?">
-    <Chips>
-      {friends.map(({ key, name, owedCents }) => (
-        <Chip
-          key={key}
-          role="checkbox"
-          aria-checked={chosen.includes(key)}
-          selected={chosen.includes(key)}
-          icon={chosen.includes(key) ? 'checkmark' : 'person-outline'}
-          title={`${formatMoney(owedCents)} from ${name}`}
-          onPress={() => toggle(key)}
-        />
-      ))}
-    </Chips>
-  </Labelled>
+  <Stack style={ownLine}>
+    <Labelled label="Is a friend paying you back?">
+      <Chips>
+        {friends.map(({ key, name, owedCents }) => (
+          <Chip
+            key={key}
+            role="checkbox"
+            aria-checked={chosen.includes(key)}
+            selected={chosen.includes(key)}
+            icon={chosen.includes(key) ? 'checkmark' : 'person-outline'}
+            title={`${formatMoney(owedCents)} from ${name}`}
+            onPress={() => toggle(key)}
+          />
+        ))}
+      </Chips>
+    </Labelled>
+  </Stack>
 );
 
 export function SplitOption({ editor }) {

@@ -97,6 +97,9 @@ export function SplitSheet({ totalCents, shares, debts, onChange, close }) {
         value={split.method}
         onChange={split.setMethod}
       />
+      <Text bold size="caption">
+        Who owes you
+      </Text>
       {split.rows.map((row, index) => (
         <ShareRow key={row.id} split={split} index={index} />
       ))}

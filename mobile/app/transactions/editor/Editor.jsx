@@ -9,13 +9,11 @@ import { useLedgerState } from '../../../hooks/data';
 import { useEditor } from '../../../hooks/editor';
 import { openModal } from '../../../stores/modals';
 import { BankRowOptions } from '../../banks/BankRowOptions';
-import { KeepOutOption } from '../../bills/KeepOutOption';
 import { ReceiptPhoto } from '../../capture/ReceiptPhoto';
-import { MealPlanOption } from '../../meal-plan/MealPlanOption';
-import { SplitOption } from '../../paybacks/SplitOption';
 import { AmountField } from './AmountField';
 import { BankFacts } from './BankFacts';
 import { CategoryField } from './CategoryField';
+import { CountingOptions } from './CountingOptions';
 import { ItemsField } from './ItemsField';
 import { MerchantField } from './MerchantField';
 
@@ -76,9 +74,7 @@ export function Editor({ transaction, draft, source = 'manual', photo, close }) 
       <Fields editor={editor} blank={!transaction && !draft} />
       <BankRowOptions editor={editor} />
       <ReceiptPhoto editor={editor} photo={photo} />
-      <MealPlanOption editor={editor} />
-      <SplitOption editor={editor} />
-      <KeepOutOption editor={editor} />
+      <CountingOptions editor={editor} />
       {transaction && !editor.fromBank && (
         <TextButton title="Delete" color="red" onPress={editor.remove} />
       )}
