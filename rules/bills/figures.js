@@ -6,7 +6,7 @@ import { sumCents } from '../money.js';
 import { moneyRows } from '../term/cash.js';
 import { billDues } from './payments.js';
 import { priceRiseIn } from './prices.js';
-import { dueDateFrom, duesPerYear } from './schedule.js';
+import { dueDateAfter, duesPerYear } from './schedule.js';
 
 const OVERDUE_DAYS = 5;
 
@@ -29,9 +29,9 @@ function standingOf(bill, dues, unpaid, today) {
   const payments = dues.flatMap((due) =>
     due.leftCents === 0 && due.rows.length === 1 ? due.rows : [],
   );
-  const pastKnown = dues.length > 0 ? addDays(dues.at(-1).date, 1) : today;
+  const lastKnown = dues.at(-1)?.date ?? today;
   const next = unpaid[0] ?? {
-    date: pastKnown < bill.next_date ? bill.next_date : dueDateFrom(bill, pastKnown),
+    date: lastKnown < bill.next_date ? bill.next_date : dueDateAfter(bill, lastKnown),
     leftCents: bill.amount_cents,
   };
 

@@ -1,6 +1,6 @@
 /** The rhythms that charges can keep. A charge here has an `age`: the days from it to today. */
 import { addDays, addMonths, daysBetween } from '../days.js';
-import { dueDateFrom } from './schedule.js';
+import { dueDateAfter } from './schedule.js';
 
 /**
  * `gap` is the days allowed between two charges, `fewest` the charges that it takes to show the
@@ -79,6 +79,6 @@ export function scheduleOf(series, cadence) {
   const spansYear = series.at(-1).age - series[0].age >= 320;
   const next_date = spansYear
     ? addMonths(sameTermLastYear.date, 12)
-    : dueDateFrom({ cadence, calendar, next_date: last }, addDays(last, 1));
+    : dueDateAfter({ cadence, calendar, next_date: last }, last);
   return { cadence, calendar, next_date };
 }

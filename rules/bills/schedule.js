@@ -36,8 +36,7 @@ function duesBefore(bill, day) {
   return count;
 }
 
-/** The first due date on or after a day. */
-export const dueDateFrom = (bill, day) => nthDueDate(bill, duesBefore(bill, day));
+export const dueDateAfter = (bill, day) => nthDueDate(bill, duesBefore(bill, addDays(day, 1)));
 
 export function dueDates(bill, { from, to }) {
   const first = duesBefore(bill, from);

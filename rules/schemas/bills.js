@@ -2,15 +2,17 @@
 import * as z from 'zod';
 import { CADENCES } from '../bills/schedule.js';
 import { SPENDING_CATEGORIES } from '../categories.js';
-import { day, flag, oneOf, positiveCents, record, requiredText } from './fields.js';
+import { day, flag, oneOf, positiveCents, record, requiredText, typedDollars } from './fields.js';
 import { MAX_NAME_LENGTH } from './transactions.js';
 
 export const MAX_BILLS = 100;
 
-/** Rent that is sent to a person is a transfer, and still a bill. */
-export const BILL_CATEGORIES = [...SPENDING_CATEGORIES, 'transfer'];
+const LIKELIEST = ['housing', 'entertainment', 'education', 'transportation', 'other'];
 
-export const billFields = {
+/** Rent that is sent to a person is a transfer, and still a bill. */
+export const BILL_CATEGORIES = [...new Set([...LIKELIEST, ...SPENDING_CATEGORIES, 'transfer'])];
+
+const billFields = {
   merchant: requiredText('Name', MAX_NAME_LENGTH),
   amount_cents: positiveCents('Amount'),
   category: oneOf('Category', BILL_CATEGORIES),
@@ -26,3 +28,9 @@ export const newBill = record(billFields);
 export const billChanges = newBill.partial();
 
 export const dismissedBill = newBill.pick({ merchant: true, amount_cents: true });
+
+export const billForm = newBill.extend({
+  amount_cents: typedDollars(billFields.amount_cents),
+  category: z.enum(BILL_CATEGORIES, 'Choose a category.'),
+  next_date: z.string('Choose a day.').pipe(billFields.next_date),
+});

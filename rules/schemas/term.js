@@ -4,7 +4,7 @@ import { keptSince } from '../history.js';
 import { cents, day, positiveCents, record, requiredText } from './fields.js';
 import { MAX_NAME_LENGTH } from './transactions.js';
 
-export const MAX_EXPECTED = 40;
+const MAX_EXPECTED = 40;
 
 export const expectedFields = {
   name: requiredText('Name', MAX_NAME_LENGTH),

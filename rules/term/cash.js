@@ -42,8 +42,8 @@ const isSpendable = ({ type, subtype }) =>
   type === 'depository' && ['checking', 'prepaid', 'paypal'].includes(subtype);
 
 /**
- * Checking less card debt at the linked banks, or null when none tells its checking balance.
- * A bank's balance leaves out what is still pending.
+ * What the linked banks hold: `onHandCents` is checking less `debtCents` on cards. Null when none
+ * tells a checking balance. A bank's balance leaves out what is pending, so that is taken off too.
  */
 export function linkedBalance(book) {
   const accounts = (book.bank_items ?? [])
@@ -51,9 +51,13 @@ export function linkedBalance(book) {
     .filter((each) => each.balance_cents !== null && (isSpendable(each) || each.type === 'credit'));
   if (!accounts.some(isSpendable)) return null;
 
-  const pending = book.transactions.filter(
-    (row) => row.pending && accounts.some((account) => account.id === row.account_id),
-  );
-  const held = (account) => (isSpendable(account) ? 1 : -1) * account.balance_cents;
-  return sumCents(accounts, held) - total(pending);
+  const pending = book.transactions.filter((row) => row.pending);
+  const worth = (account) =>
+    (isSpendable(account) ? 1 : -1) * account.balance_cents -
+    total(pending.filter((row) => row.account_id === account.id));
+  const cards = accounts.filter((account) => !isSpendable(account));
+  return {
+    onHandCents: sumCents(accounts, worth),
+    debtCents: Math.max(0, -sumCents(cards, worth)),
+  };
 }

@@ -25,10 +25,17 @@ function freeByDay(days, balanceCents, incoming, outgoing) {
   return days.map((day) => (free += totalLeft(coming.get(day)) - totalLeft(going.get(day))));
 }
 
-/** The tightest day sets the figure. In the last days of a term it is all that there is. */
-function safeWeekly(free) {
+/**
+ * The tightest day sets the figure; `tightUntil` is that day when income eases things after it.
+ * In the last days of a term the figure is all that there is.
+ */
+function safeWeekly(days, free) {
   const rates = free.map((cents, index) => Math.floor((cents * 7) / (index + 1)));
-  return Math.max(0, Math.min(...rates, free.at(-1)));
+  const tightest = rates.lastIndexOf(Math.min(...rates));
+  return {
+    weeklyCents: Math.max(0, Math.min(rates[tightest], free.at(-1))),
+    tightUntil: free.at(-1) > free[tightest] && rates[tightest] >= 0 ? days[tightest] : null,
+  };
 }
 
 /**
@@ -69,7 +76,7 @@ export function runwayFigures(book, today) {
     status: shortCents > 0 ? 'short' : outlook,
     endsOn,
     daysLeft: days.length,
-    weeklyCents: safeWeekly(free),
+    ...safeWeekly(days, free),
     pace,
     runsOutOn,
     shortCents,

@@ -1,6 +1,7 @@
 /** Prints the bill finder's precision and recall: node test/score/bills.js [histories] */
 import { CADENCES } from '@quarterjar/rules/bills/schedule';
 import { catalogueHistory } from './bill-histories/catalogue.js';
+import { schoolYearHistory } from './bill-histories/school-years.js';
 import { judge, score } from './bill-histories/scoring.js';
 import { simulatedHistory } from './bill-histories/simulation.js';
 
@@ -14,7 +15,8 @@ function line(judged) {
 
 for (const [title, generate] of [
   ['Catalogue (tuned on)', catalogueHistory],
-  ['Simulation (held out)', simulatedHistory],
+  ['Simulation (tuned on)', simulatedHistory],
+  ['School years (held out)', schoolYearHistory],
 ]) {
   const judged = Array.from({ length }, (_, seed) => judge(generate(seed))).flat();
   const byCadence = CADENCES.map((cadence) => [
