@@ -28,17 +28,17 @@ export function PaymentQuestion({ payment }) {
 
   return (
     <Card gap={6} style={{ paddingBottom: 12 }}>
-      <Row align="flex-start">
-        <Stack grow gap={0}>
+      <Stack gap={0}>
+        <Row spread>
           <Text bold>What was this for?</Text>
-          <Text size="caption" color="muted">
-            {payment.merchant} · {describeDay(payment.date, useToday())}
+          <Text amount bold>
+            {formatMoney(payment.amount_cents, payment.currency)}
           </Text>
-        </Stack>
-        <Text amount bold>
-          {formatMoney(payment.amount_cents, payment.currency)}
+        </Row>
+        <Text size="caption" color="muted">
+          {payment.merchant} · {describeDay(payment.date, useToday())}
         </Text>
-      </Row>
+      </Stack>
       <Chips>
         {Object.entries(LIKELY).map(([category, title]) => (
           <Chip

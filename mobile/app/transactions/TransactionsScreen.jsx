@@ -13,10 +13,11 @@ import { Row } from '../../components/Layout';
 import { BOTTOM_CLEARANCE, Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { PAGE_PADDING } from '../../constants/theme';
-import { useOnline } from '../../hooks/data';
+import { useOnline, useRecords } from '../../hooks/data';
 import { useHistory } from '../../hooks/history';
 import { useRefresh } from '../../hooks/refresh';
 import { useToday } from '../../hooks/today';
+import { BankTrouble } from '../banks/BankTrouble';
 import { AddButton, NoSpendingYet } from './AddButton';
 import { editTransaction } from './editor/Editor';
 import { Filters } from './Filters';
@@ -74,6 +75,7 @@ export function TransactionsScreen({ route, navigation }) {
   const filters = useMemo(() => ({ q, category, source }), [q, category, source]);
   const history = useHistory(filters);
   const refresh = useRefresh();
+  const banks = useRecords('bank_items');
 
   const list = (
     <FlashList
@@ -119,6 +121,7 @@ export function TransactionsScreen({ route, navigation }) {
       />
       <Filters category={category} source={source} onChange={navigation.setParams} />
       <SyncNotices />
+      <BankTrouble banks={banks} />
     </Screen>
   );
 }
