@@ -31,6 +31,7 @@ export const queryClient = new QueryClient({
 
 const { getState, setState } = useSession;
 let stopWatching;
+let deleting = false;
 
 async function enter({ token, studentId }, profile) {
   const { apiUrl } = getState();
@@ -45,7 +46,7 @@ async function enter({ token, studentId }, profile) {
   });
 
   function onSignedOut() {
-    if (getState().ledger !== ledger) return;
+    if (deleting || getState().ledger !== ledger) return;
     const { profile, outbox } = ledger.store.getState();
     leave(ledger, { email: profile?.email, unsent: outbox.length });
   }
@@ -96,6 +97,8 @@ export async function signOut() {
 
 export async function deleteAccount() {
   const { api, ledger } = getState();
-  await api.delete('/account');
+  // The sign-in ends before this answer arrives, which must not be taken for being signed out.
+  deleting = true;
+  await api.delete('/account').finally(() => (deleting = false));
   await leave(ledger);
 }
