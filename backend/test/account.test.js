@@ -3,13 +3,8 @@ import { once } from 'node:events';
 import { test } from 'node:test';
 import { examples, sendExample } from './support/examples.js';
 import { everyRow } from './support/schema.js';
-import {
-  assertRefused,
-  connectedSocket,
-  eventually,
-  PASSWORD,
-  serverForFile,
-} from './support/server.js';
+import { connectedSocket } from '../../test/socket.js';
+import { assertRefused, eventually, PASSWORD, serverForFile } from './support/server.js';
 
 const server = await serverForFile();
 

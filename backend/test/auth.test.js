@@ -3,13 +3,8 @@ import { once } from 'node:events';
 import { test } from 'node:test';
 import { createClient } from '../../dev/client.js';
 import { rowsMentioning } from './support/schema.js';
-import {
-  assertRefused,
-  connectedSocket,
-  openSocket,
-  PASSWORD,
-  serverForFile,
-} from './support/server.js';
+import { connectedSocket, openSocket } from '../../test/socket.js';
+import { assertRefused, PASSWORD, serverForFile } from './support/server.js';
 
 const server = await serverForFile();
 const { visitor } = server;

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { test } from 'node:test';
 import { write } from '../app/core/write.js';
-import { connectedSocket, serverForFile, TODAY } from './support/server.js';
+import { connectedSocket } from '../../test/socket.js';
+import { serverForFile, TODAY } from './support/server.js';
 
 const server = await serverForFile();
 

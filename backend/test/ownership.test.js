@@ -29,7 +29,6 @@ test('only these routes are open to all', () => {
       'GET /campuses',
       'GET /health',
       'GET /link-done',
-      'GET /ping',
       'POST /auth/login',
       'POST /auth/reset',
       'POST /auth/reset-code',

@@ -11,8 +11,5 @@ async function checkDatabase({ db }) {
 }
 
 export const health = {
-  routes: [
-    { route: 'GET /health', open: true, handle: checkDatabase },
-    { route: 'GET /ping', open: true, handle: () => {} },
-  ],
+  routes: [{ route: 'GET /health', open: true, handle: checkDatabase }],
 };

@@ -6,7 +6,6 @@ const newLogin = () => ({ email: `${randomUUID()}@example.edu`, password: PASSWO
 
 export const examples = {
   'GET /health': nothing,
-  'GET /ping': nothing,
   'GET /campuses': nothing,
   'POST /auth/signup': () => ({ body: { ...newLogin(), tz: 'America/New_York' } }),
   'POST /auth/login': ({ email }) => ({ body: { email, password: PASSWORD } }),

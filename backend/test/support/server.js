@@ -1,9 +1,7 @@
 /** One server for all the tests of a file, and the assertions that they share. */
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
 import { after, afterEach } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
-import { io } from 'socket.io-client';
 import { startTestServer } from '../../../test/server.js';
 
 export { PASSWORD, TODAY } from '../../../test/server.js';
@@ -31,13 +29,4 @@ export async function eventually(check, triesLeft = 400) {
     await setTimeout(50);
     return eventually(check, triesLeft - 1);
   }
-}
-
-export const openSocket = (url, token) =>
-  io(url, { auth: { token }, transports: ['websocket'], reconnection: false, forceNew: true });
-
-export async function connectedSocket(url, token) {
-  const socket = openSocket(url, token);
-  await once(socket, 'connect');
-  return socket;
 }
