@@ -2,7 +2,7 @@
 import { MAX_RECORDING_SECONDS } from '@quarterjar/rules/voice';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
-import { TextButton } from '../../components/Button';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Row, Stack } from '../../components/Layout';
 import { Sheet } from '../../components/Sheet';
@@ -58,24 +58,30 @@ function sideAction({ progress, capture, start, stop }) {
 }
 
 const Controls = ({ voice }) => (
-  <Stack gap={6} style={styles.controls}>
-    <Row>
-      <TextButton {...sideAction(voice)} style={styles.side} />
+  <>
+    <Stack gap={4} style={styles.microphone}>
       <RecordButton
         recording={Boolean(voice.progress)}
         disabled={voice.capture.reading || !voice.granted}
         onStart={voice.start}
         onStop={voice.stop}
       />
-      <TextButton title="Manual" onPress={enterManually} style={styles.side} />
+      <Text bold center color={voice.capture.reading ? 'placeholder' : 'ink'}>
+        {voice.progress ? 'Listening…' : 'Hold to record'}
+      </Text>
+      <Text center size="caption" color="muted">
+        Your audio is never kept.
+      </Text>
+    </Stack>
+    <Row>
+      <Stack grow>
+        <Button small variant="quiet" {...sideAction(voice)} />
+      </Stack>
+      <Stack grow>
+        <Button small variant="quiet" title="Manual" onPress={enterManually} />
+      </Stack>
     </Row>
-    <Text bold center>
-      {voice.progress ? 'Listening…' : 'Hold to record'}
-    </Text>
-    <Text center size="caption" color="muted">
-      Your audio is never kept.
-    </Text>
-  </Stack>
+  </>
 );
 
 export function VoiceCapture() {
@@ -112,6 +118,5 @@ export function VoiceCapture() {
 
 const styles = StyleSheet.create({
   stage: { minHeight: 132, alignItems: 'center', justifyContent: 'center' },
-  controls: { paddingVertical: 8 },
-  side: { flex: 1 },
+  microphone: { alignItems: 'center', paddingVertical: 8 },
 });
