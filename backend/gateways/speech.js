@@ -10,13 +10,14 @@ export function createSpeech({ SPEECH_URL, SPEECH_MODEL, SPEECH_KEY, SERVICE_TIM
 
   return {
     /** The words in a recording. Servers pick their decoder by the file name's extension. */
-    transcribe: ({ bytes, extension, type, signal }) =>
+    transcribe: ({ bytes, extension, type, prompt, signal }) =>
       call(async (client, options) => {
         const reply = await client.audio.transcriptions.create(
           {
             model: SPEECH_MODEL,
             file: new File([bytes], `purchase.${extension}`, { type }),
             language: 'en',
+            prompt,
           },
           options,
         );

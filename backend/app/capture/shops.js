@@ -1,7 +1,7 @@
 /** Chains that students in California use, and the words that name a kind of shop. */
 import { labelled } from './word-lists.js';
 
-/** `[name, category]` for each chain, with the short forms that people say. */
+/** `[name, category]` for each chain or fixture, with the short forms that people say. */
 export const CHAINS = labelled({
   food: `Applebee's, Arby's, Auntie Anne's, Baskin-Robbins, Ben & Jerry's, Blaze, Blaze Pizza,
     Buffalo Wild Wings, Burger King, Cane's, Carl's Jr., Cava, Cheesecake Factory, Chick-fil-A,
@@ -11,7 +11,8 @@ export const CHAINS = labelled({
     Krispy Kreme, Little Caesars, McDonald's, Mendocino Farms, MOD Pizza, Noah's, Olive Garden,
     Panda, Panda Express, Panera, Panera Bread, Papa John's, Pizza Hut, Popeyes, Postmates, Qdoba,
     Raising Cane's, Round Table, Rubio's, Salt & Straw, Shake Shack, Sonic, Subway, Sweetgreen,
-    Taco Bell, TGI Fridays, Uber Eats, Wendy's, Wingstop, Yogurtland, 85 Degrees, 85C, 85C Bakery`,
+    Taco Bell, TGI Fridays, Uber Eats, Wendy's, Wingstop, Yogurtland,
+    Dining Hall, Vending Machine, 85 Degrees, 85C, 85C Bakery`,
   drink: `BevMo, Blue Bottle, Boba Guys, Coffee Bean, Ding Tea, Dunkin, Dunkin Donuts, Dutch Bros,
     Gong Cha, Happy Lemon, Jamba, Jamba Juice, Kung Fu Tea, Peet's, Philz, Sharetea, Starbucks,
     Tea Time, Tpumps, 7 Leaves`,
@@ -21,16 +22,17 @@ export const CHAINS = labelled({
     99 Ranch`,
   transportation: `AC Transit, Alaska Airlines, Amtrak, Arco, AutoZone, BART, Bird, Caltrain,
     Chevron, Clipper, Delta, Exxon, FlixBus, Greyhound, JetBlue, Jiffy Lube, Lime, Lyft, Metro,
-    Metrolink, Mobil, Muni, ParkMobile, Shell, Southwest, Uber, Unitrans, Valero, Waymo, Zipcar, 76`,
+    Metrolink, Mobil, Muni, ParkMobile, Shell, Southwest, Uber, Unitrans, Valero, Waymo, Zipcar,
+    76`,
   entertainment: `AMC, Apple Music, Cinemark, Crunchyroll, Dave & Buster's, Disney Plus, Disneyland,
     Eventbrite, Fandango, GameStop, HBO, HBO Max, Hulu, Netflix, Nintendo, PlayStation, Regal,
     Round 1, Six Flags, Spotify, Steam, StubHub, Ticketmaster, Topgolf, Twitch, Xbox, YouTube,
     YouTube Premium`,
   shopping: `Adidas, Amazon, Amazon Prime, ampm, Apple Store, Bath & Body Works, Best Buy, Big 5,
-    Circle K, Daiso, Dollar Store, Facebook Marketplace, Petco, PetSmart,
-    Depop, Dollar General, Dollar Tree, eBay, Etsy, Five Below, Foot Locker, Forever 21, Goodwill,
-    H&M, Home Depot, IKEA, Kohl's, Lowe's, Lululemon, Macy's, Marshalls, Michaels, Nike, Nordstrom,
-    Old Navy, REI, Ross, Sephora, Shein, Target, Temu, TJ Maxx, Ulta, Uniqlo, Urban Outfitters,
+    Circle K, Daiso, Depop, Dollar General, Dollar Store, Dollar Tree, eBay, Etsy,
+    Facebook Marketplace, Five Below, Foot Locker, Forever 21, Goodwill, H&M, Home Depot, IKEA,
+    Kohl's, Lowe's, Lululemon, Macy's, Marshalls, Michaels, Nike, Nordstrom, Old Navy, Petco,
+    PetSmart, REI, Ross, Sephora, Shein, Target, Temu, TJ Maxx, Ulta, Uniqlo, Urban Outfitters,
     Walmart, Zara, 7-Eleven, 99 Cent Store, 99 Cents Only, 99 Cents Store`,
   housing: `AT&T, Comcast, Mint Mobile, PG&E, Spectrum, T-Mobile, Verizon, Xfinity`,
   education: `Barnes & Noble, Blick, Cengage, Chegg, Coursera, McGraw Hill, Office Depot, Pearson,
@@ -43,7 +45,8 @@ export const CHAINS = labelled({
 export const VENUES = new Map(
   labelled({
     food: `bakery, bistro, buffet, cafeteria, cantina, cart, commons, creamery, deli, diner, eatery,
-      grill, kitchen, pizzeria, restaurant, ristorante, stand, steakhouse, taqueria, trattoria, truck`,
+      grill, kitchen, pizzeria, restaurant, ristorante, stand, steakhouse, taqueria, trattoria,
+      truck`,
     drink: 'bar, brewery, cafe, coffeehouse, liquor, lounge, pub, roasters, tavern, teahouse',
     groceries: 'coop, foods, grocery, market, mart, supermarket',
     transportation: 'airlines, garage, station, transit',

@@ -3,9 +3,10 @@ import { ARTICLE, ROUGHLY } from './grammar.js';
 import { anywhere, claimAll, comesAfter, ending } from './spans.js';
 
 // A lone "no" corrects a figure, a day or a shop. In "no onions" it doesn't.
+// "No weight" is how Whisper may spell "no, wait".
 const SECOND_THOUGHT = anywhere`
   (?:no )?(?:wait|actually|sorry|i meant?(?: to say)?|make (?:that|it)|scratch that|hold on)(?: no)?
-  |(?:or )?rather|or was it|w?h?oops|correction|my bad|nope|change that to
+  |no weight|(?:or )?rather|or was it|w?h?oops|correction|my bad|nope|change that to
   |(?<=\d.* )well(?= (?:, )?[$\d])
   |no(?= (?:[,$<\d]|no\b|it\b|that|at\b|from\b|an?\b))`;
 

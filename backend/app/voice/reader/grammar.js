@@ -24,14 +24,14 @@ const GLUE = exactly`
   |is|are|am|was|were|be|been|being|have|has|had|did|do|can|could|would|will|get|gets|got|getting
   |buy|bought|buying|purchased|spend|spent|spending|pay|paid|paying|costs?|charged|came|comes|ran
   |grab|grabbed|picked|ordered|went|go|going|stopped|took|dropped|blew|ended|ate|saw|gave|sent|put
-  |split|used|using|tipped|left|made|hit|log|add|record|treated|venmoed|zelled|booked|forgot
+  |split|using|tipped|left|made|hit|log|add|record|treated|venmoed|zelled|booked|forgot
   |just|only|even|again|really|very|pretty|kinda|maybe|probably|almost|roughly|exactly|ish|earlier
   |okay|ok|hey|hi|yo|yeah|yes|oh|well|alright|anyway|please|thanks|ugh|honestly|basically|literally
   |finally|already|now|couple|few|bunch|worth|more|much|how|home|called|named|done|lets?|dont|didnt`;
 
 /** A word that no pass has claimed, and that could be part of a name. */
 export const isPlain = (word) =>
-  word !== undefined && !word.role && (word.proper || !GLUE.test(word.key));
+  word !== undefined && !word.role && (word.proper || word.gap === '-' || !GLUE.test(word.key));
 
 export const isGoods = ({ key }) => GOODS.has(key);
 

@@ -22,13 +22,13 @@ const NO_ITEM = ending`
   |ride|place|trip|run|order|purchase|expense|subscription|premium|^bill|^check|price|money|cash|^change
   |^card|credit card|debit card|debit|credit|venmo|tip|tax|shipping|^fees?|discount|coupon|sale|share|^half|part
   |station|store|shop|court|center|pharmacy|restaurant|app|website
-  |campus|downtown|online|class|school|work|way|time|day|night|week|month|^flat|^piece|^pop|people|ways
+  |^used|campus|downtown|online|class|school|work|way|time|day|night|week|month|^flat|^piece|^pop|people|ways
   |friends?|roommates?|mom|dad|sister|brother|girlfriend|boyfriend|everyone|everything`;
 
 const ASIDE = ending`(?:at|from|to|in|into|with|by|near|after|before|during|between|via|using|was|is|were)(?: ${ARTICLE})?`;
 const PURPOSE = ending`(?:for|on)(?: ${ARTICLE})?`;
 const PRICED = ending`<price>(?: ,)? (?:for|on)(?: ${ARTICLE})?`;
-const COUNTED = ending`an?|some|(?:got|bought|buy|grabbed|ordered|purchased|picked up|had)(?: ${ARTICLE})?`;
+const COUNTED = ending`an?|some|(?:got|bought|buy|grabbed|ordered|purchased|picked up|had|paid|worth of)(?: ${ARTICLE})?`;
 // A word that we don't know is an item when it stands alone, and chatter when it is in a clause.
 const LIST_START = ending`^|,|<\w+>|and|plus`;
 const LIST_END = starting`$|,|<\w+>|and|plus|at|from|for|on|with|was|were|cost`;

@@ -23,10 +23,10 @@ const ANY_AT = anywhere`at|from|<shop>`;
 const MID_PRICE = ending`\d+|\$|and|${DOLLARS}|for|was`;
 const LATER_PRICE = starting`(?!${DOLLARS}|cents|\d\d(?: ,|$))(?:\S+ )*\d\S*`;
 
-/** "Trader Joe" and "Chipotle's" count too. */
+/** "Trader Joe", "Chipotle's" and "In and Out" count too. */
 const soundOf = (words) =>
   words
-    .map(({ key }) => key)
+    .map(({ key }) => (key === 'and' ? 'n' : key))
     .join('')
     .replace(/(?<=\w{7})s$/, '');
 

@@ -8,6 +8,7 @@ import {
   anywhere,
   claim,
   comesAfter,
+  comesBefore,
   ending,
   exactly,
   has,
@@ -24,8 +25,10 @@ const SET_APART = ending`(?:^|,|<\w+>|so|okay|ok)(?: ?the)?`;
 const OPENING = exactly`(?:(?:,|<time>|<price>|so|okay|ok|the)(?: |$))*`;
 const PAID_WITH = ending`(?:with|using)(?: ${ARTICLE})?`;
 const COUNT_OR_VERB = starting`\d+|\w+ed`;
+const PRICE_THEN_ITEM = exactly`(?:, )?(?:<price> )+(?:, )?(?!,|and|plus|with)[^<]+`;
 const JOURNEY = anywhere`ride|bus|train|flight|taxi|cab|shuttle|ferry|home`;
-const NO_SHOP = exactly`place|home|work|school|class|campus|night|noon|midnight|lunch|dinner|breakfast|least|first`;
+const NO_SHOP = exactly`place|home|work|school|class|campus|night|noon|midnight|lunch|dinner|breakfast|least|first
+  |(?:granola|protein|candy|chocolate|energy) bar`;
 const ONLY_A_CORRECTION = exactly`(?:(?:,|<correction>|it|was|the)(?: |$))+`;
 
 const SURE = 4;
@@ -46,7 +49,11 @@ function weigh(words, name, isJourney) {
   if (cued) return named ? 7 : 5;
   if (named && ((after(PAID) && !isJourney) || after(OPENING))) return SURE;
   if (named && after(SET_APART)) return 2;
-  return Number(after(OPENING) && !has(said, COUNT_OR_VERB) && !said.some(isGoods));
+  if (!after(OPENING) || has(said, COUNT_OR_VERB) || isPlain(words[name.to])) return 0;
+  // Goods can be a name when the item comes later: "temple coffee four fifty a latte".
+  const itemFollows =
+    comesBefore(words, name, PRICE_THEN_ITEM) && words.slice(name.to).some(isGoods);
+  return Number(!said.some(isGoods) || (said.length > 1 && itemFollows));
 }
 
 const titled = (text) =>

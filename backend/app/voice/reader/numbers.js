@@ -15,13 +15,15 @@ const HUNDREDS = `(?:(?:a |${SMALL} )?hundred(?: (?:and )?${SMALL})?|${SMALL})`;
 
 const CARDINAL = anywhere`(?<said>(?:a |${HUNDREDS} )?thousand(?: (?:and )?${HUNDREDS})?|${HUNDREDS})`;
 const AFTER_ROUND_CENTS = anywhere`(?<=(?:${SMALL}|dollars?|bucks?) ${TENS} )(?<said>one|two|three|four)`;
+// Said without a pause, "four fifty, one" comes back from Whisper as "451".
+const FIFTY_AND_ONE = anywhere`(?<dollars>\d\d?)51`;
 const LEADING_ZERO = anywhere`(?<=(?:\d|point) )(?:oh|o|zero) (?<digit>\d)`;
 const DECIMAL = anywhere`(?<whole>\d+) point (?<fraction>\d \d|\d+)`;
 
 const digitsOf = ({ said }) => String(nlp(said).numbers().get()[0]);
 
 /** In "four fifty one latte" and "four fifty two tacos", the last number counts the goods. */
-function countsGoods(words, { said, from, to }) {
+function countsGoods(words, { said = 'one', from, to }) {
   const goods = words.slice(to, endOfRun(words, to, isPlain)).findLast(isGoods);
   return goods && words[from].gap !== '-' && isPlural(goods) === (said !== 'one');
 }
@@ -34,8 +36,9 @@ function join(words, spans, keyOf) {
 }
 
 export function joinNumbers(words) {
-  const counts = find(words, AFTER_ROUND_CENTS).filter((span) => countsGoods(words, span));
-  join(words, counts, digitsOf);
+  const counts = (pattern) => find(words, pattern).filter((span) => countsGoods(words, span));
+  join(words, counts(FIFTY_AND_ONE), ({ dollars }) => `${dollars}50`);
+  join(words, counts(AFTER_ROUND_CENTS), digitsOf);
   join(words, find(words, CARDINAL), digitsOf);
   join(words, find(words, LEADING_ZERO), ({ digit }) => `0${digit}`);
   join(

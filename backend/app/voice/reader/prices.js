@@ -43,7 +43,7 @@ const pair = ({ dollars, cents }) => eitherWay(dollars + cents);
 /** Whisper writes "five fifty" as "550" and even "$550", but "1,150" and "500" are whole dollars. */
 function runTogether({ to }, words) {
   const { text, key } = words[to - 1];
-  return /^\d{3,5}(?<!00)$/.test(text) ? eitherWay(text) : { cents: centsOf(key) };
+  return /^\d{3,5}(?<!00)$/.test(text) ? eitherWay(key) : { cents: centsOf(key) };
 }
 
 /** `[sureness, read, pattern]`, tried in order. */

@@ -9,11 +9,13 @@ const ADDING = ending`(?:plus|and|another)(?: an?)?`;
 function toLines(prices, items) {
   const pricesFollow = items[0]?.from < prices[0]?.from;
   return prices.map((price, at) => {
-    const item = pricesFollow
-      ? items.findLast(({ from }) => from < price.from && from >= (prices[at - 1]?.to ?? 0))
-      : items.find(({ from }) => from > price.from && from < (prices[at + 1]?.from ?? Infinity));
-    const count = price.kind === 'each' && item ? item.qty : 1;
-    return { ...price, item, cents: price.cents * count };
+    const nearestFirst = pricesFollow
+      ? items.filter(({ from }) => from < price.from && from >= (prices[at - 1]?.to ?? 0)).reverse()
+      : items.filter(({ from }) => from > price.from && from < (prices[at + 1]?.from ?? Infinity));
+    const counted = price.kind === 'each' && nearestFirst.find(({ qty }) => qty > 1);
+    return counted
+      ? { ...price, item: counted, cents: price.cents * counted.qty }
+      : { ...price, item: nearestFirst[0] };
   });
 }
 
