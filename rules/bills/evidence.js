@@ -4,6 +4,7 @@
  */
 import { gapFrom } from '../settling.js';
 import { EVERYDAY_CATEGORIES } from './payments.js';
+import { isRoundRise } from './prices.js';
 import { keepsTime, mean, median } from './rhythms.js';
 
 /** Less than this is a routine, like the laundry; at a place to eat or drink, the usual order. */
@@ -34,9 +35,6 @@ function flipsPrice(series) {
   const recent = series.slice(0, 2 * LONG);
   return priceReturns(recent) * LONG >= recent.length;
 }
-
-/** Prices are raised by round amounts, and at most doubled, as when a student rate ends. */
-const isRoundRise = ([from, to]) => to > from && (to - from) % 50 === 0 && to <= from * 2.1;
 
 /** Whether few of the others are `like` the series. What came long before it does not matter. */
 function standsAlone(series, others, like) {

@@ -3,6 +3,7 @@ import { addDays, isWithin } from '../days.js';
 import { groupBy } from '../lists.js';
 import { similarMerchants } from '../merchants.js';
 import { gapFrom, recordedAfter, settle } from '../settling.js';
+import { isRoundRise } from './prices.js';
 import { dueDates } from './schedule.js';
 
 /** How many days from its date a payment may be: when it is unmistakable, and otherwise. */
@@ -13,8 +14,10 @@ const REACH = {
   yearly: { far: 90, near: 21 },
 };
 
-/** Utilities swing with the season, and rent and tuition are often paid in parts. */
 export const BIG_BILL_CATEGORIES = ['housing', 'education'];
+
+/** Utilities swing with the season, and rent and tuition are often paid in parts. */
+const isUneven = (category) => category === 'transfer' || BIG_BILL_CATEGORIES.includes(category);
 
 /** Here an equal amount under another name is a coincidence. */
 export const EVERYDAY_CATEGORIES = ['food', 'drink', 'groceries', 'shopping'];
@@ -26,15 +29,17 @@ const TELLING_CENTS = 50_00;
 
 /** Whether a charge is near enough to a bill's price to be all of it. */
 export function isAboutPrice({ amount_cents: price, category }, cents) {
-  if (!BIG_BILL_CATEGORIES.includes(category)) return gapFrom(price, cents) <= 0.35;
+  if (!isUneven(category)) return gapFrom(price, cents) <= 0.35;
   const mayLack = Math.max(price / 10, Math.min(price * 0.6, 50_00));
   return cents >= price - mayLack && cents <= price * 2;
 }
 
+/** A student rate that ends can double the price. */
+const paysInFull = (bill, cents) =>
+  isAboutPrice(bill, cents) || isRoundRise([bill.amount_cents, cents]);
+
 const isPart = (bill, cents) =>
-  [...BIG_BILL_CATEGORIES, 'transfer'].includes(bill.category) &&
-  cents < bill.amount_cents &&
-  cents * 10 >= bill.amount_cents;
+  isUneven(bill.category) && cents < bill.amount_cents && cents * 10 >= bill.amount_cents;
 
 const goesByAnotherName = (bill, row) =>
   row.amount_cents === bill.amount_cents &&
@@ -47,7 +52,7 @@ const goesByAnotherName = (bill, row) =>
 function candidatesFor(bill, rows) {
   const priced = rows.filter(
     ({ amount_cents: cents, currency }) =>
-      currency === 'USD' && (isAboutPrice(bill, cents) || isPart(bill, cents)),
+      currency === 'USD' && (paysInFull(bill, cents) || isPart(bill, cents)),
   );
   const named = new Set(
     [...groupBy(priced, (row) => row.merchant)].flatMap(([merchant, group]) =>
@@ -90,6 +95,6 @@ export function billDues(bills, rows, range) {
     const { bill } = due;
     const named = candidates.get(bill).named.has(row);
     const inTime = days <= REACH[bill.cadence].near || (named && isUnmistakable(due, row));
-    return inTime && { named, whole: isAboutPrice(bill, cents) };
+    return inTime && { named, whole: paysInFull(bill, cents) };
   });
 }

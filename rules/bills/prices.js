@@ -18,3 +18,6 @@ export function priceRiseIn(charges) {
     ? { fromCents, toCents, date: charges[index + 1].date }
     : null;
 }
+
+/** Prices are raised by round amounts, and at most doubled, as when a student rate ends. */
+export const isRoundRise = ([from, to]) => to > from && (to - from) % 50 === 0 && to <= from * 2.1;
