@@ -134,6 +134,7 @@ export function usePayersDraft(editor) {
         ? chosen.filter((other) => other !== key)
         : [...chosen, key];
       setDraft(keys);
+      editor.form.clearErrors('amount_cents');
       editor.onSave('payback', (row) => save(row, keys), { changesWhatCounts: true });
     },
   };

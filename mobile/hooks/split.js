@@ -42,6 +42,7 @@ export function useSplitDraft(editor, totalCents) {
     /** With no shares, the split is removed. */
     change(newShares) {
       setDraft(newShares);
+      editor.form.clearErrors('amount_cents');
       editor.onSave('split', (row) => save(row, newShares), { changesWhatCounts: true });
     },
   };

@@ -15,7 +15,10 @@ test('a student splits dinner, is paid back by Zelle and in cash, and writes off
 }) => {
   const student = await server.signUp({ weekly_limit_cents: 50_00 });
   await phone.open(student);
-  await phone.startPurchase({ Amount: '54.01', Merchant: 'Thai Canteen' }, 'Food');
+  await phone.startPurchase({ Merchant: 'Thai Canteen' }, 'Food');
+  await phone.tap('Split with friends');
+  await phone.sees('Enter the amount first.');
+  await phone.fill({ Amount: '54.01' });
   await phone.tap('Split with friends');
   await phone.tap('Another friend');
   await phone.fill({ 'Name of friend 1': ' Maya ', 'Name of friend 2': 'Sam' });

@@ -9,6 +9,7 @@ import { ListRow } from '../../components/ListRow';
 import { useEditedAmount } from '../../hooks/editedAmount';
 import { usePayersDraft } from '../../hooks/paybacks';
 import { useSplitDraft } from '../../hooks/split';
+import { PlainError } from '../../services/api';
 import { openModal } from '../../stores/modals';
 import { SplitSheet } from './SplitSheet';
 
@@ -22,10 +23,13 @@ function titleOf(shares) {
 
 function SplitRow({ form, totalCents, draft: { shares, debts, change } }) {
   const { ownCents } = dividePurchase(totalCents, shares);
-  const open = () =>
-    totalCents > 0
-      ? openModal(SplitSheet, { totalCents, shares, debts, onChange: change })
-      : form.trigger('amount_cents', { shouldFocus: true });
+
+  function open() {
+    if (totalCents > 0)
+      return openModal(SplitSheet, { totalCents, shares, debts, onChange: change });
+    form.setFocus('amount_cents');
+    throw new PlainError('Enter the amount first.');
+  }
 
   if (shares.length === 0) {
     return (
