@@ -7,7 +7,7 @@ import { resolve } from 'node:path';
 import { Piscina } from 'piscina';
 import { ServiceError } from '../lib/service-error.js';
 
-const MAX_WAITING_PHOTOS = 12;
+const MAX_WAITING_PHOTOS = 20;
 
 function findModels(folder) {
   const names = readdirSync(folder).sort();
@@ -31,17 +31,19 @@ export function createOcr(settings) {
     maxThreads: 1,
     idleTimeout: Infinity,
   });
+  // A thread that dies while idle is replaced at the next read. Unheard, it would end the server.
+  pool.on('error', () => {});
 
   return {
     /**
-     * The runs of text in an encoded image, as they lie once it is turned upright:
-     * `[{text, confidence, x, y, width, height, angle}]`, with `x` and `y` at a run's centre.
-     * `zoom` changes the size that the text is read at, for a second opinion.
+     * The runs of text in a grey picture, as they lie once it is turned upright: each a band
+     * (ocr/bands.js) with its `text` and `confidence`. Reading `again` goes about it a little
+     * differently, so as to make different mistakes.
      */
-    async read(image, { zoom = 1 } = {}) {
+    async read(picture, { again = false } = {}) {
       if (pool.queueSize >= MAX_WAITING_PHOTOS) throw new ServiceError('ocr', { code: 'busy' });
       try {
-        return await pool.run({ image, zoom });
+        return await pool.run({ picture, again });
       } catch (error) {
         throw new ServiceError('ocr', { code: error.code });
       }

@@ -1,38 +1,41 @@
-/** PaddleOCR's two models: one finds boxes of text in a picture, the other reads a box. */
+/** PaddleOCR's two models: one outlines the text in a picture, the other reads a strip of it. */
 import { readFile } from 'node:fs/promises';
 import * as ort from 'onnxruntime-node';
-import { DetectionService, normalizeInputToRgb, RecognitionService } from 'paddleocr';
-import { boxFromCorners, cornersOf } from './boxes.js';
+import { DetectionService, normalizeInputToRgb } from 'paddleocr';
+import { createDecoder } from './characters.js';
 
-const openModel = (file) => ort.InferenceSession.create(file, { intraOpNumThreads: 2 });
+export const STRIP_HEIGHT = 48;
+const THREADS = 2;
+
+const openModel = (file) => ort.InferenceSession.create(file, { intraOpNumThreads: THREADS });
+
+/** Three equal colour planes, each running from -1 for black to 1 for white. */
+function tensorOf({ data, width, height }) {
+  const planes = new Float32Array(3 * data.length);
+  for (let at = 0; at < planes.length; at += 1) planes[at] = data[at % data.length] / 127.5 - 1;
+  return new ort.Tensor(planes, [1, 3, height, width]);
+}
 
 export async function loadEngine(models) {
-  const characters = (await readFile(models.dictionary, 'utf8')).split(/\r?\n/).filter(Boolean);
+  const decode = createDecoder(
+    (await readFile(models.dictionary, 'utf8')).split(/\r?\n/).filter(Boolean),
+  );
+  const recognizer = await openModel(models.recognition);
   const detector = new DetectionService(ort, await openModel(models.detection), {
+    boxType: 'poly',
     maxSideLength: 4000,
-    boxScoreThreshold: 0.5,
-    unclipRatio: 1.7,
-  });
-  const recognizer = new RecognitionService(ort, await openModel(models.recognition), {
-    charactersDictionary: [...characters, ' '],
-    imageWidth: 160,
+    unclipRatio: 0,
   });
 
   return {
-    async findBoxes(picture) {
+    async findOutlines(picture) {
       const found = await detector.run(normalizeInputToRgb(picture));
-      return found.map(({ points }) => boxFromCorners(points));
+      return found.map(({ polygon }) => polygon);
     },
 
-    async readBoxes(picture, boxes) {
-      const image = normalizeInputToRgb(picture);
-      const runs = [];
-      // One at a time: given several, the library pads each to the width of the widest.
-      for (const box of boxes) {
-        const [read] = await recognizer.run(image, [{ ...box, points: cornersOf(box) }]);
-        if (read) runs.push({ ...box, text: read.text.trim(), confidence: read.confidence });
-      }
-      return runs;
+    async readStrip(strip) {
+      const outputs = await recognizer.run({ [recognizer.inputNames[0]]: tensorOf(strip) });
+      return decode(outputs[recognizer.outputNames[0]]);
     },
   };
 }

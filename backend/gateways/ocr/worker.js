@@ -1,65 +1,95 @@
 /**
- * The OCR thread. A quick glance finds where the text is, how large and which way up; that part of
+ * The OCR thread. A quick glance finds where the text is, how large and how tilted; that part of
  * the photo is then straightened and read at the size that suits the models.
  */
+import { median } from '@quarterjar/rules/lists';
 import { workerData } from 'piscina';
-import { commonDirection, faceBox, scaleBox } from './boxes.js';
-import { loadEngine } from './engine.js';
-import { decode, scaleForArea, scalePicture, straighten } from './pictures.js';
+import { bandOf, joinOverlapping } from './bands.js';
+import { loadEngine, STRIP_HEIGHT } from './engine.js';
+import { commonDirection, turnPoint } from './outlines.js';
+import {
+  flattenBand,
+  scaleForArea,
+  scalePicture,
+  straighten,
+  turnPicture,
+  withContrast,
+} from './pictures.js';
 
-const GLANCE_PIXELS = 350_000;
-/** Memory grows with the area searched for text, and time with the number of boxes read. */
+const GLANCE_PIXELS = 400_000;
+/** Memory grows with the area searched for text, and time with the number of runs read. */
 const MAX_SEARCH_PIXELS = 850_000;
-const MAX_BOXES = 400;
-/** The heights of a line, in pixels, at which text is best found and best read. */
+const MAX_RUNS = 400;
+/** The height of a line, in pixels, at which text is best found. */
 const SEARCH_LINE_HEIGHT = 28;
-const READ_LINE_HEIGHT = 48;
 const MARGIN_LINES = 4;
+/** Turning blurs small print, so a tilt below this many radians is left alone. */
+const SLIGHT_TILT = 0.04;
 const MIN_CONFIDENCE = 0.5;
+const PLAINLY_LEGIBLE = 0.93;
 
-const engine = await loadEngine(workerData);
+let engine;
 
-const longest = (boxes, count) => boxes.toSorted((a, b) => b.width - a.width).slice(0, count);
-
-async function findBoxesAt(picture, scale) {
-  const boxes = await engine.findBoxes(await scalePicture(picture, scale));
-  return boxes.map((box) => scaleBox(box, 1 / scale));
+async function findOutlinesAt(picture, scale) {
+  const outlines = await engine.findOutlines(await scalePicture(picture, scale));
+  return outlines.map((outline) =>
+    outline.map(({ x, y }) => ({ x: (x + 0.5) / scale - 0.5, y: (y + 0.5) / scale - 0.5 })),
+  );
 }
 
-/** Text reads as noise upside down, so a few lines tell which end is the top. */
-async function uprightDirection(photo, samples, direction) {
-  const legibility = async (way) => {
-    const runs = await engine.readBoxes(
-      photo,
-      samples.map((box) => faceBox(box, way)),
-    );
-    return runs.reduce((sum, run) => sum + run.text.length * run.confidence ** 4, 0);
-  };
-  const reverse = direction + Math.PI;
-  return (await legibility(direction)) >= (await legibility(reverse)) ? direction : reverse;
-}
-
-/** The upright part of a photo that holds text, and its usual line height. Null without text. */
+/** The levelled part of a photo that holds text, and its usual line height. Null without text. */
 async function findPage(photo) {
-  const found = await findBoxesAt(photo, scaleForArea(photo, GLANCE_PIXELS));
-  if (found.length === 0) return null;
+  const outlines = await findOutlinesAt(photo, scaleForArea(photo, GLANCE_PIXELS));
+  if (outlines.length === 0) return null;
 
-  const along = commonDirection(found);
-  const boxes = found.map((box) => faceBox(box, along));
-  const lineHeight = boxes.map((box) => box.height).sort((a, b) => a - b)[boxes.length >> 1];
-  const samples = longest(boxes, Math.ceil(boxes.length / 2)).slice(-4);
-  const direction = await uprightDirection(photo, samples, along);
-  return { page: await straighten(photo, direction, boxes, MARGIN_LINES * lineHeight), lineHeight };
+  const tilt = commonDirection(outlines);
+  const level = (outline) => outline.map((point) => turnPoint(point, -tilt));
+  const lineHeight = median(outlines.map((outline) => bandOf(level(outline)).height));
+  const direction = Math.abs(tilt) < SLIGHT_TILT ? 0 : tilt;
+  const page = await straighten(photo, direction, outlines.flat(), MARGIN_LINES * lineHeight);
+  return { page, lineHeight };
 }
 
-export default async function readPhoto({ image, zoom }) {
-  const { page, lineHeight } = (await findPage(await decode(image))) ?? {};
+async function legibilityOf(strips) {
+  let sum = 0;
+  for (const strip of strips) sum += (await engine.readStrip(strip)).confidence;
+  return sum / strips.length;
+}
+
+/** Text reads as noise upside down, so a few runs of middling length tell which end is the top. */
+async function isUpsideDown(page, bands) {
+  const samples = bands.slice(0, Math.ceil(bands.length / 2)).slice(-5);
+  const strips = samples.map((band) => flattenBand(page, band, STRIP_HEIGHT));
+  const asItLies = await legibilityOf(strips);
+  if (asItLies > PLAINLY_LEGIBLE) return false;
+  const turned = strips.map((strip) => ({ ...strip, data: strip.data.toReversed() }));
+  return (await legibilityOf(turned)) > asItLies;
+}
+
+/** The longest first. */
+async function findBands(page, scale) {
+  const bands = joinOverlapping((await findOutlinesAt(page, scale)).map(bandOf));
+  return bands.sort((a, b) => b.right - b.left - (a.right - a.left)).slice(0, MAX_RUNS);
+}
+
+async function readBands(page, bands) {
+  const runs = [];
+  for (const band of bands) {
+    runs.push({ ...band, ...(await engine.readStrip(flattenBand(page, band, STRIP_HEIGHT))) });
+  }
+  return runs.filter((run) => run.text && run.confidence >= MIN_CONFIDENCE);
+}
+
+export default async function readPicture({ picture, again }) {
+  engine ??= await loadEngine(workerData);
+  const { page, lineHeight } =
+    (await findPage(again ? await withContrast(picture) : picture)) ?? {};
   if (!page) return [];
 
   const scale = Math.min(SEARCH_LINE_HEIGHT / lineHeight, scaleForArea(page, MAX_SEARCH_PIXELS));
-  const found = await findBoxesAt(page, scale * zoom);
-  const readScale = (scale * READ_LINE_HEIGHT) / SEARCH_LINE_HEIGHT;
-  const boxes = longest(found, MAX_BOXES).map((box) => scaleBox(faceBox(box, 0), readScale));
-  const runs = await engine.readBoxes(await scalePicture(page, readScale), boxes);
-  return runs.filter((run) => run.text && run.confidence >= MIN_CONFIDENCE);
+  const bands = await findBands(page, scale);
+  if (!(await isUpsideDown(page, bands))) return readBands(page, bands);
+
+  const upright = await turnPicture(page, Math.PI);
+  return readBands(upright, await findBands(upright, scale));
 }
