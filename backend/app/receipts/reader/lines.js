@@ -1,0 +1,83 @@
+/** Turns rows into the lines that carry money: `{row, label, kind, readings}`. */
+import { findAmounts } from './amounts.js';
+import { kindOf, wordsOf } from './labels.js';
+import { letterCount } from './spelling.js';
+
+/** "2 @ 1.99", "1.32 lb @ 0.99/lb", "3 AT 1 FOR 0.50": a row that only works out a price. */
+const RATE_WORDS = /\b(?:at|for|x|ea|each|lbs?|oz|kg|gal|wt|qty)\b/g;
+const TIP_PERCENT = /(?<![\d.])(?:1[0-9]|2[0-5]|30)(?:\.0+)? ?%/;
+const TIP_ADVICE = /suggest|guide|recommend|convenience(?! ?fee)/i;
+
+export const isNameless = (label) => letterCount(wordsOf(label).replace(RATE_WORDS, '')) < 2;
+
+function signed({ readings, hasMinus }, kind) {
+  const flipped = (extra) =>
+    readings.map(({ cents, cost }) => ({ cents: -cents, cost: cost + extra }));
+  const kept = (extra) => readings.map(({ cents, cost }) => ({ cents, cost: cost + extra }));
+  if (['payment', 'cash', 'change'].includes(kind)) return readings;
+  // A pen's tick looks like a minus, and a "promo" can be something bought.
+  if (hasMinus) return [...flipped(0), ...kept(0.3)];
+  if (kind === 'discount') return [...flipped(0), ...kept(1)];
+  return kind === 'item' ? [...readings, flipped(3)[0]] : readings;
+}
+
+function toLine(rows, amounts, row) {
+  const amount = amounts[row];
+  const isUnderName = isNameless(amount.label) && row > 0 && !(amounts[row - 1]?.damage < 0.5);
+  const label = isUnderName ? `${rows[row - 1].text} ${amount.label}` : amount.label;
+  const kind = kindOf(label);
+  return {
+    ...amount,
+    row,
+    label,
+    kind,
+    isBare: isNameless(amount.label),
+    readings: signed(amount, kind),
+  };
+}
+
+/** A figure that is probably no charge: a price in brackets, or one outside the column of prices. */
+function isAside(line, index, lines, rows) {
+  const others = [lines[index - 1], lines[index + 1]].filter(Boolean);
+  const indent = Math.max(...others.map((other) => other.right)) - line.right;
+  return line.inBrackets || /@$/.test(line.label) || indent > 3 * rows[line.row].height;
+}
+
+/** "18%: 4.40" under the total is advice. A lone percentage is a tip that was charged. */
+function withoutSuggestedTips(lines, rows) {
+  const firstTotal = lines.findIndex(({ kind }) => ['subtotal', 'total', 'due'].includes(kind));
+  const offers = lines.filter(
+    ({ row, kind }, index) =>
+      firstTotal >= 0 &&
+      index > firstTotal &&
+      !['tax', 'discount'].includes(kind) &&
+      TIP_PERCENT.test(rows[row].text),
+  );
+  const isAdvice = (offer) =>
+    offers.some((other) => other !== offer && Math.abs(other.row - offer.row) <= 2) ||
+    TIP_ADVICE.test(rows[offer.row].text);
+  return lines.filter((line) => !(offers.includes(line) && isAdvice(line)));
+}
+
+/** Cash handed over, less the change, is one more statement of the total. */
+function settleChange(line, index, lines) {
+  if (line.kind !== 'change') return line;
+  const tendered = lines[index - 1];
+  if (!['cash', 'payment'].includes(tendered?.kind)) return [];
+  const cents = tendered.readings[0].cents - line.readings[0].cents;
+  return { ...line, kind: 'payment', readings: [{ cents, cost: 0 }] };
+}
+
+export function findLines(rows) {
+  const amounts = findAmounts(rows);
+  const lines = amounts
+    .flatMap((amount, row) => (amount ? toLine(rows, amounts, row) : []))
+    .map((line, index, all) => {
+      if (line.kind !== 'item') return line;
+      if (line.damage > 0.5) return { ...line, kind: 'number' };
+      return isAside(line, index, all, rows) ? { ...line, kind: 'aside' } : line;
+    })
+    .flatMap(settleChange)
+    .filter((line) => line.readings[0].cents !== 0);
+  return withoutSuggestedTips(lines, rows);
+}
