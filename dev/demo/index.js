@@ -8,10 +8,20 @@ import { addBudgets } from './budgets.js';
 import { addMealPlan } from './meal-plan.js';
 import { addPaybacks } from './paybacks.js';
 import { addSpending } from './spending.js';
+import { addBills, addTerm } from './term.js';
 
 export const DEMO_LOGIN = { email: 'demo@quarterjar.test', password: 'until-finals' };
 
-const STEPS = [addSpending, addBank, addPaybacks, addMealPlan, addBudgets, addAdvice];
+const STEPS = [
+  addSpending,
+  addBank,
+  addPaybacks,
+  addMealPlan,
+  addBills,
+  addBudgets,
+  addTerm,
+  addAdvice,
+];
 
 export async function createDemoStudent(server) {
   const earlier = await server.context.db('profiles').where({ email: DEMO_LOGIN.email }).first();
