@@ -206,3 +206,21 @@ test('a meal plan purchase draws on the plan, and stays off the ring once the pl
   await student.delete(`/meal-plan/${plan.id}`);
   await student.sees({ spent: 0, owed: 0 });
 });
+
+test('the runway counts a whole dinner and each payback once, and no meal plan purchase', async () => {
+  const student = await server.signUp();
+  // With one week to go, the weekly figure is the money on hand.
+  await student.put('/term', { ends_on: '2026-10-13', on_hand_cents: 200_00, expected: [] });
+  const onHand = async () => (await student.get('/term')).weekly_cents;
+
+  const lunch = await student.buy({ amount_cents: 12_00 });
+  await student.post('/meal-plan-charges', { transaction_id: lunch.id, unit: 'swipes' });
+  const split = await splitWith(student, await student.buy(DINNER), { Maya: null, Sam: null });
+  assert.equal(await onHand(), 146_00);
+
+  const venmo = await student.buy({ merchant: 'Venmo', amount_cents: -18_00, category: 'food' });
+  await payBack(student, split, 'Maya', transfer(venmo, 18_00));
+  await payBack(student, split, 'Sam', cash(10_00));
+  await payBack(student, split, 'Sam', { ...cash(8_00), kind: 'write_off' });
+  assert.equal(await onHand(), 174_00);
+});
