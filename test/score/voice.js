@@ -1,4 +1,5 @@
 /** Scores the spoken-purchase reader, with no language model, on a folder's spoken-purchases.json. */
+import { median } from '@quarterjar/rules/lists';
 import { loadPhrases, mark } from '../../backend/test/voice/marking.js';
 
 const [folder] = process.argv.slice(2);
@@ -31,6 +32,5 @@ for (const field of ['amounts', 'merchants', 'dates', 'items']) {
 }
 const unpriced = results.filter(({ phrase }) => phrase.amount_cents === null);
 const invented = unpriced.filter(({ right }) => !right.amounts);
-const times = results.map(({ ms }) => ms).sort((a, b) => a - b);
 console.log(`  invented amounts ${invented.length} of ${unpriced.length} with none`);
-console.log(`  median time      ${times[times.length >> 1].toFixed(1)} ms`);
+console.log(`  median time      ${median(results.map(({ ms }) => ms)).toFixed(1)} ms`);

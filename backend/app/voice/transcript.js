@@ -1,7 +1,7 @@
 /** What a student said, without what Whisper adds. */
 
-// Twice what the fastest talker fits into a recording. Whisper can repeat itself without end.
-const MAX_LENGTH = 1500;
+// More than a fast talker fits into a recording. Whisper can repeat itself without end.
+const MAX_LENGTH = 800;
 
 // Whisper spells what it has just read. There is no price here, because it may echo this on noise.
 const VOCABULARY =

@@ -18,7 +18,7 @@ const ORDINAL = String.raw`(?:\d+(?:st|nd|rd|th)|(?:[23]0 )?(?:first|second|thir
 const DAY = anywhere`
   (?<twoDaysAgo>(?:the )?(?:day before yesterday|night before last))
   |(?:(?:yesterday|today)(?: ${PART_OF_DAY})?|tonight|last night|this ${PART_OF_DAY})s?
-  |(?:\d+|a|a couple(?: of)?) (?:day|night|week|month)s? (?:ago|back)
+  |(?:\d+|a) (?:day|night|week|month)s? (?:ago|back)
   |(?<weekday>(?:(?:last|this past|this) )?${WEEKDAY})(?: ${PART_OF_DAY})?(?: last week)?
   |last week
   |(?<calendar>${MONTH} (?:(?:the )?${ORDINAL}|\d\d?(?! ${DOLLARS}))(?: 20[2-9]\d)?

@@ -4,13 +4,17 @@ import { NAMED, SHAPED } from './prices.js';
 import { anywhere, has, starting } from './spans.js';
 
 const QUESTION = starting`(?:(?:hey|hi|ok|okay|so|siri|,|<correction>) )*
-  (?:what(?! a )|whats|when(?! i )|wheres?|why|hows?|who|is|are|does|do (?:i|you)|did (?:i|you)|should|can i|set (?:an?|my|the))`;
+  (?:what(?! a )|whats|when(?! i )|wheres?|why|hows?|who|is|are|does
+  |do (?:i|you)|did (?:i|you)|should|can i|set (?:an?|my|the))`;
 const NOT_BOUGHT = anywhere`
   remind me|(?:need|want|going|have|planning|about) to(?= (?:buy|get|go|pay|spend|save))|gonna|wanna
-  |never ?mind|didnt (?:buy|spend|get|pay)(?: for)? anything|my (?:budget|balance|limit)|got paid|i(?: only| still)? have`;
+  |never ?mind|didnt (?:buy|spend|get|pay)(?: for)? anything
+  |my (?:budget|balance|limit)|got paid|i(?: only| still)? have`;
 const BUYING = anywhere`bought|purchased|spent|paid|ordered|grabbed|picked up|costs?|charged`;
 const HAVING = anywhere`got|had|ate|went|took|stopped`;
-const CHATTER = anywhere`is|are|am|im|its|was|has|loves?|hates?|meet|see|lets|will|ill|can|opens?|closes?|starts?|comes|leaves`;
+const CHATTER = anywhere`
+  is|are|am|im|its|was(?! (?:\w+ )?<price>)|has|loves?|hates?|meet|see|lets|will|ill|can
+  |opens?|closes?|starts?|comes|leaves|testing`;
 
 export function isPurchase(words, { prices, merchant }) {
   const saysBought = has(words, BUYING);
@@ -20,7 +24,8 @@ export function isPurchase(words, { prices, merchant }) {
   if (saysBought || sureness === NAMED) return true;
 
   const isAboutGoods = merchant?.known || words.some(isGoods);
-  if (sureness === SHAPED) return isAboutGoods || merchant?.sure || !has(words, CHATTER);
+  const isShaped = sureness === SHAPED || prices.some((price) => price.orCents);
+  if (isShaped) return isAboutGoods || merchant?.sure || !has(words, CHATTER);
   if (sureness > 0) return isAboutGoods || Boolean(merchant?.sure);
   return has(words, HAVING)
     ? isAboutGoods || Boolean(merchant?.sure)

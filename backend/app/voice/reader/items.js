@@ -34,10 +34,13 @@ const LIST_START = ending`^|,|<\w+>|and|plus`;
 const LIST_END = starting`$|,|<\w+>|and|plus|at|from|for|on|with|was|were|cost`;
 const TREAT = ending`(?:was|myself to)(?: ${ARTICLE})?`;
 const SIZE = starting`\d+ (?:pack|piece|count|ounce|oz|pound|lb|liter|inch|foot|day|month|hour)`;
+// "Two twelve dollar tickets"
+const COUNT_THEN_PRICE = ending`[2-9](?: <price>)+`;
 const HEADING = exactly`coffee|boba|drinks|snacks|dessert|clothes|(?:school )?supplies|toiletries`;
 
 /** Out of context the library takes "paint" for a verb, so only what can't be a thing is ruled out. */
-const mayBeThing = (text) => !nlp(text).has('(#Adjective|#Adverb|#PastTense|#Expression|one)$');
+const mayBeThing = (text) =>
+  nlp(text).has('#Noun .') || !nlp(text).has('(#Adjective|#Adverb|#PastTense|#Expression|one)$');
 
 function isItem(words, span, earlier) {
   const said = wordsIn(words, span);
@@ -55,7 +58,11 @@ function toItem(words, span) {
   const said = wordsIn(words, span);
   const counted = isNumber(said[0]) && said[0].key < 1000 && !has(said, SIZE);
   const name = textOf(words, { ...span, from: span.from + Number(counted) });
-  return { ...span, name: capitalize(name), qty: counted ? Number(said[0].key) : 1 };
+  const count = counted
+    ? said[0]
+    : comesAfter(words, span, COUNT_THEN_PRICE) &&
+      words.slice(0, span.from).findLast(({ role }) => !role);
+  return { ...span, name: capitalize(name), qty: count ? Number(count.key) : 1 };
 }
 
 /** In "Coffee at Campus Café, one latte", the coffee is the latte. */

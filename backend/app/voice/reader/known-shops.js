@@ -19,6 +19,7 @@ import { toWords } from './words.js';
 const LONGEST_NAME = 6;
 
 const AT = ending`(?:at|from|went to)(?: the)?`;
+const AT_A_WORD = ending`(?:at|from)(?: the)? \w+`;
 const ANY_AT = anywhere`at|from|<shop>`;
 const MID_PRICE = ending`\d+|\$|and|${DOLLARS}|for|was`;
 const LATER_PRICE = starting`(?!${DOLLARS}|cents|\d\d(?: ,|$))(?:\S+ )*\d\S*`;
@@ -52,6 +53,8 @@ export function claimShops(words, ownMerchants) {
   const ownNames = bySound(ownMerchants.map(withWords).filter(isDistinct).reverse());
   const shops = [];
   for (let from = 0; from < words.length; from += 1) {
+    // "At Lazy Bird" is not the scooter company.
+    if (words[from - 1]?.proper && comesAfter(words, { from }, AT_A_WORD)) continue;
     for (
       let to = Math.min(from + LONGEST_NAME, words.length);
       to > from && !words[from].role;

@@ -26,14 +26,12 @@ function linksName(words, at) {
   const [previous, { key, text }, next] = [words[at - 1], words[at], words[at + 1]];
   if (words[at].role || !isPlain(next)) return false;
   if (text === '&' || (key === 'of' && /^(house|taste|bank)$/.test(previous.key))) return true;
-  return /^(and|of|the)$/.test(key) && previous.proper && next.proper;
+  return /^(and|of|the)$/.test(key) && isCapitalized(previous) && next.proper;
 }
 
 function endOfUnknown(words, from) {
-  const run = words.slice(
-    from,
-    endOfRun(words, from, (word, at) => isPlain(word) || linksName(words, at)),
-  );
+  const end = endOfRun(words, from, (word, at) => isPlain(word) || linksName(words, at));
+  const run = words.slice(from, end);
   const lengthOf = (start, belongs) => endOfRun(run, start, belongs);
   // A number before a noun counts it: "campus cafe one latte".
   const continues = (word, at) => !isNumber(word) || at === run.length - 1 || run[at + 1].proper;
@@ -43,14 +41,9 @@ function endOfUnknown(words, from) {
   const venue = run.findIndex((word, at) => isVenue(word) && (at > 0 || isCommonNoun));
   if (venue >= 0) return from + lengthOf(venue, (word) => isVenue(word) || word.proper);
 
-  if (run[0].proper || (isCapitalized(run[0]) && run[1]?.proper)) {
-    return (
-      from +
-      lengthOf(
-        1,
-        (word, at) => (word.proper || isNumber(word) || !isPlain(word)) && continues(word, at),
-      )
-    );
+  if (run[0].proper || (isCapitalized(run[0]) && run.slice(1).find(isPlain)?.proper)) {
+    const inName = (word) => word.proper || isNumber(word) || !isPlain(word);
+    return from + lengthOf(1, (word, at) => inName(word) && continues(word, at));
   }
 
   // Goods after the name are what was bought, unless that was said before it.
@@ -62,14 +55,8 @@ function endOfUnknown(words, from) {
 
 function endOfKnown(words, shop) {
   const introduced = comesAfter(words, shop, INTRODUCED);
-  return endOfRun(
-    words,
-    shop.to,
-    (word) =>
-      isPlain(word) &&
-      word.proper &&
-      (isTrade(word) || isVenue(word) || (introduced && !isGoods(word))),
-  );
+  const inName = (word) => isTrade(word) || isVenue(word) || (introduced && !isGoods(word));
+  return endOfRun(words, shop.to, (word) => isPlain(word) && word.proper && inName(word));
 }
 
 /** Every span that could be a name. One that starts with one of `shops` has it as `known`. */

@@ -4,7 +4,7 @@
  * reads the price "four fifty" as 450.
  */
 import nlp from 'compromise';
-import { isGoods, isPlain, isPlural } from './grammar.js';
+import { DOLLARS, isGoods, isPlain, isPlural } from './grammar.js';
 import { anywhere, endOfRun, find, textOf } from './spans.js';
 
 const ONES = '(?:one|two|three|four|five|six|seven|eight|nine)';
@@ -14,9 +14,11 @@ const SMALL = `(?:${TENS}(?: ${ONES})?|${TEENS}|${ONES})`;
 const HUNDREDS = `(?:(?:a |${SMALL} )?hundred(?: (?:and )?${SMALL})?|${SMALL})`;
 
 const CARDINAL = anywhere`(?<said>(?:a |${HUNDREDS} )?thousand(?: (?:and )?${HUNDREDS})?|${HUNDREDS})`;
-const AFTER_ROUND_CENTS = anywhere`(?<=(?:${SMALL}|dollars?|bucks?) ${TENS} )(?<said>one|two|three|four)`;
+const AFTER_FIFTY_CENTS = anywhere`(?<=(?:${SMALL}|dollars?|bucks?) fifty )(?<said>one|two|three|four)`;
 // Said without a pause, "four fifty, one" comes back from Whisper as "451".
 const FIFTY_AND_ONE = anywhere`(?<dollars>\d\d?)51`;
+const GROUP_SIZES = { 'a couple': '2', 'half a dozen': '6', 'a dozen': '12' };
+const GROUP = anywhere`(?<said>${Object.keys(GROUP_SIZES).join('|')})(?!(?: of)? (?:${DOLLARS}|hundred))(?: of)?`;
 const LEADING_ZERO = anywhere`(?<=(?:\d|point) )(?:oh|o|zero) (?<digit>\d)`;
 const DECIMAL = anywhere`(?<whole>\d+) point (?<fraction>\d \d|\d+)`;
 
@@ -38,7 +40,8 @@ function join(words, spans, keyOf) {
 export function joinNumbers(words) {
   const counts = (pattern) => find(words, pattern).filter((span) => countsGoods(words, span));
   join(words, counts(FIFTY_AND_ONE), ({ dollars }) => `${dollars}50`);
-  join(words, counts(AFTER_ROUND_CENTS), digitsOf);
+  join(words, counts(AFTER_FIFTY_CENTS), digitsOf);
+  join(words, find(words, GROUP), ({ said }) => GROUP_SIZES[said]);
   join(words, find(words, CARDINAL), digitsOf);
   join(words, find(words, LEADING_ZERO), ({ digit }) => `0${digit}`);
   join(

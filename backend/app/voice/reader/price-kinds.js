@@ -14,7 +14,7 @@ const KINDS = {
     after: starting`(?:was|for) my (?:share|half|part)`,
   },
   each: {
-    before: ending`each(?: one)? (?:was|cost)${ROUGHLY}`,
+    before: ending`each(?: one)? (?:was|cost)${ROUGHLY}|(?:^|got |bought )\d`,
     after: starting`(?:, )?(?:each(?! way)|apiece|for each|per \w+|a (?:piece|pop|gallon|pound|slice|page))`,
   },
   total: {

@@ -51,7 +51,7 @@ const FORMS = [
   // "two grand"
   [NAMED, thousands, anywhere`(?:\$ )?(?<dollars>${FIGURE}|a) (?:grand|k)(?! slam| total)`],
   // "four fifty bucks"
-  [NAMED, pair, anywhere`${OPENING}(?<dollars>\d\d?) ${CENTS} ${DOLLARS}`],
+  [NAMED, pair, anywhere`${OPENING}(?<dollars>\d\d?) ${CENTS} (?:dollars|bucks)`],
   // "eight and a half dollars", "a dollar and a half"
   [NAMED, exact, anywhere`(?:\$ )?(?<dollars>\d+) ${FRACTION} ${DOLLARS}`],
   [NAMED, exact, anywhere`(?<dollars>\d+|a) ${DOLLARS} ${FRACTION}`],

@@ -12,7 +12,7 @@ const FLOORS = [
   ],
   [
     anywhere`textbooks?|airpods|hotel|airbnb|insurance|permit|dues|dentist|tires|repair|bill|utilities|concert|festival
-      |shoes|sneakers|boots|jacket|calculator|headphones|monitor|mattress|(?:bike|desk)(?= (?:at|from|for|on|,|\d))`,
+      |shoes|sneakers|boots|jacket|calculator|headphones|monitor|mattress|(?:bike|desk)(?! (?:lock|lights?|lamp|tube|pump|ride|rental|share))`,
     8_00,
   ],
   [anywhere`groceries|clothes|dinner`, 3_00],

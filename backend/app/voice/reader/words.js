@@ -49,7 +49,8 @@ export function toWords(transcript) {
       text,
       gap: previous ? phrase.slice(previous.index + previous[0].length, token.index) : '',
       key: keyOf(token),
-      proper: !opensSentence && /^(?!I\b)\p{Lu}/u.test(text) && /\p{Ll}/u.test(phrase),
+      proper:
+        !opensSentence && /^(?!(?:I|At|From|For)\b)\p{Lu}/u.test(text) && /\p{Ll}/u.test(phrase),
     };
   });
   return joinNumbers(words);
