@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { dateToDay } from '@quarterjar/rules/days';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { Platform } from 'react-native';
 import {
@@ -11,6 +10,7 @@ import {
   fill,
   openApp,
   openTab,
+  pickNatively,
   ringShows,
   sees,
   startPurchase,
@@ -82,28 +82,13 @@ test('an entry waits while offline, and another device’s arrives live', async 
   await sees('Campus Café');
 });
 
-const CALENDARS = {
-  async ios(date) {
-    const calendar = screen.getByTestId('native picker');
-    const { props } = calendar;
-    fireEvent(calendar, 'valueChange', {}, date);
-    await tap('Done');
-    return props;
-  },
-  async android(date) {
-    const [props] = DateTimePickerAndroid.open.mock.lastCall;
-    await act(async () => props.onValueChange({}, date));
-    return props;
-  },
-};
-
 test('the phone’s own calendar dates a purchase, up to today', async () => {
   const student = aStudent();
   await openApp(student);
   await startPurchase(LUNCH);
   await tap('Date: Today');
 
-  const { mode, maximumDate } = await CALENDARS[Platform.OS](new Date('2026-10-05T23:30'));
+  const { mode, maximumDate } = await pickNatively(new Date('2026-10-05T23:30'));
   await sees('Mon, Oct 5');
   await tap('Save');
 

@@ -1,16 +1,17 @@
 /** Opens the whole app against the stand-in server, and does what a student does in it. */
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { App } from '../../app/App';
 import { saveCredentials } from '../../services/credentials';
 import { closeAllModals } from '../../stores/modals';
 import { queryClient, restoreSession, signOut, useSession } from '../../stores/session';
 import { hideToast } from '../../stores/toast';
-import { emit } from './device';
+import { emit, TODAY } from './device';
 import { ROW_DEFAULTS } from './routes';
 import { server } from './server';
 
-/** A Wednesday. */
-export const TODAY = '2026-10-07';
+export { TODAY };
 export const API_URL = 'https://quarterjar.test';
 
 /**
@@ -42,6 +43,8 @@ export async function openApp(student, props) {
   await screen.findAllByRole('heading');
 }
 
+afterEach(closeApp);
+
 export async function closeApp() {
   // Each cached result holds a timer for its own removal, which would keep Jest from ending.
   for (const mutation of queryClient.getMutationCache().getAll()) mutation.destroy();
@@ -70,6 +73,17 @@ export async function fill(fields) {
     const input = (await screen.findAllByLabelText(label)).at(-1);
     await act(async () => fireEvent.changeText(input, value));
   }
+}
+
+/** Chooses a Date in the phone's open calendar or clock, and resolves to what that was opened with. */
+export async function pickNatively(date) {
+  const onIos = Platform.OS === 'ios';
+  const props = onIos
+    ? screen.getByTestId('native picker').props
+    : DateTimePickerAndroid.open.mock.lastCall[0];
+  await act(async () => props.onValueChange({}, date));
+  if (onIos) await tap('Done');
+  return props;
 }
 
 export async function startPurchase(fields, category = 'Food') {

@@ -4,6 +4,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, DeviceEventEmitter, Modal } from 'react-native';
 import { tray } from './notifications';
 
+/** A Wednesday. */
+export const TODAY = '2026-10-07';
+
 export const device = {};
 
 /** Adds a listener for one of the phone's events, in the way that native modules do. */

@@ -81,7 +81,7 @@ axios.defaults.adapter = async (config) => {
   if (!device.online) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
   try {
     const body = await handle(config);
-    const data = typeof body === 'string' ? body : JSON.stringify(body);
+    const data = config.responseType ? body : JSON.stringify(body);
     return { status: 200, headers: {}, data, config };
   } catch (error) {
     if (!(error instanceof Refusal)) console.error(error);

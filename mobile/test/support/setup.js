@@ -1,10 +1,10 @@
 /**
  * Each test starts on a new phone at noon on a Wednesday, and must leave the console clean.
  * Jest puts each file in `__mocks__` in place of the package that it is named after.
+ * Import none of the app here, or it would load before a test file's own `jest.mock` calls.
  */
 import { configure } from '@testing-library/react-native';
-import { closeApp, TODAY } from './app';
-import { resetDevice } from './device';
+import { resetDevice, TODAY } from './device';
 import { resetServer } from './server';
 
 // FlashList's own jestSetup leaves the component undefined, so only its measuring is replaced.
@@ -45,8 +45,7 @@ beforeEach(async () => {
   await resetDevice();
 });
 
-afterEach(async () => {
-  await closeApp();
+afterEach(() => {
   jest.useRealTimers();
   expect(complaints).toEqual([]);
 });
