@@ -9,8 +9,8 @@ const server = await serverForFile({ settings: { SERVICE_TIMEOUT_MS: 1500 } });
 const model = server.standIns.language;
 beforeEach(() => model.reset());
 
-const PLAIN =
-  'Spending is at $120 this week, $20 over your $100 limit. Stick to what you need until it starts fresh on Monday.';
+const STEP = 'Stick to what you need until it starts fresh on Monday.';
+const PLAIN = `Spending is at $120 this week, $20 over your $100 limit. ${STEP}`;
 
 const overTheLimit = (profile) =>
   studentWith(server, [purchase(TODAY, 'Zara', 'shopping', 120_00)], profile);
@@ -19,12 +19,12 @@ const topics = (advice) => advice.map(({ topic }) => topic);
 
 test('the model’s wording is used until the figures move', async () => {
   const student = await overTheLimit();
-  model.script('You’ve spent **$120.00** so far, which is $20 past your $100 limit. Go easy!');
+  model.script('You’ve spent **$120.00** so far, which is $20 past your $100 limit.');
 
   const [worded] = await refresh(student);
   assert.equal(
     worded.text,
-    'You’ve spent $120.00 so far, which is $20 past your $100 limit. Go easy!',
+    `You’ve spent $120.00 so far, which is $20 past your $100 limit. ${STEP}`,
   );
 
   await student.buy();
@@ -39,6 +39,8 @@ for (const [fault, reply] of Object.entries({
   'invents a bare number': `${TRUE_PART} You usually spend 85.`,
   'invents a percentage': `${TRUE_PART} That is 20% of your aid.`,
   'swaps two true figures': 'You spent $100, which is $20 over your $120 limit.',
+  'turns over into under': 'You spent $120, which is $20 under your $100 limit.',
+  'changes the period': 'You spent $120 this month, which is $20 over your $100 limit.',
   scolds: `${TRUE_PART} That was irresponsible.`,
   'would cut a need': `${TRUE_PART} Try cutting back on groceries.`,
   declines: 'I’m sorry, but I can’t help with requests for financial advice.',

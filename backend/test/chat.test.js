@@ -103,11 +103,14 @@ test('true figures don’t excuse a wrong answer', async () => {
 
   model.script('You spent $100 on coffee.', 'You spent $100 on coffee.');
   assert.match((await ask(student, 'How much went on coffee last month?')).text, /\$58\.50/);
+
+  model.script('You have $57 left.', 'You have $57 left.');
+  assert.match((await ask(student, 'Where can I cut back?')).text, /One fewer delivery/);
 });
 
 test('junk never reaches the thread', async () => {
   const student = await aStudent();
-  for (const junk of ['', '{"answer": "fine"}', '<p>Hello</p>', 'Bad \u0000 byte', '?!?!']) {
+  for (const junk of ['', '{"answer": "fine"}', '<p>Hello</p>', 'Bad \u0000 byte', '?!?!', 'Never scold.']) {
     model.script(junk, junk);
     assert.match((await ask(student, 'Thoughts?')).text, /^I couldn’t answer that.* \$57 left/);
   }
@@ -154,7 +157,7 @@ test('a question about a recommendation carries it to the model and into the thr
 
   await ask(student, 'Why?', { context_rec_id: id });
 
-  assert.ok(model.requests.at(-1).messages[0].content.includes(text));
+  assert.ok(model.requests.at(-1).messages.at(-1).content.includes(text));
   const [, question] = await student.list('/chat-messages');
   assert.deepEqual([question.context_rec_id, question.context], [id, { title, category: 'food' }]);
   const stranger = await server.signUp();

@@ -5,15 +5,15 @@ function linesUnder(prompt, heading) {
   return section?.split('\n').slice(1) ?? [];
 }
 
-function chatReply(prompt) {
-  const [answer] = linesUnder(prompt, 'The correct answer');
-  const [advice] = linesUnder(prompt, 'The advice');
-  const [, ...week] = linesUnder(prompt, 'This week');
+function chatReply(summary, question) {
+  const [answer] = linesUnder(question, 'The correct answer');
+  const [advice] = linesUnder(question, 'The advice');
+  const [, ...week] = linesUnder(summary, 'This week');
   return answer ?? advice ?? `Here’s where you stand. ${week.slice(0, 3).join('. ')}.`;
 }
 
 export function adviceReply({ messages, response_format }) {
   if (response_format) return '{}';
-  const note = /^Note: (.*)/s.exec(messages.at(-1).content)?.[1];
-  return note ?? chatReply(messages[0].content);
+  const [instructions, last] = [messages[0].content, messages.at(-1).content];
+  return instructions.startsWith('Reword') ? last.replace('Note: ', '') : chatReply(instructions, last);
 }

@@ -7,7 +7,7 @@ import { notFound } from '../core/errors.js';
 import { defineDailyLimit } from '../core/limits.js';
 import { write } from '../core/write.js';
 import { loadAdviceBook, recommendationsOf } from './queries.js';
-import { wordFinding } from './wording.js';
+import { wordFindings } from './wording.js';
 
 export const refreshLimit = defineDailyLimit({
   name: 'advice',
@@ -15,25 +15,26 @@ export const refreshLimit = defineDailyLimit({
   message: `That’s all ${REFRESHES_A_DAY} refreshes for today. You get more tomorrow.`,
 });
 
-const toRow = async (context, student, finding) => ({
-  user_id: student.id,
-  topic: finding.topic,
-  subject: finding.subject,
-  kind: finding.kind,
-  category: finding.category,
-  text: await wordFinding(context, finding),
-  plain_text: finding.body.text,
-  found_on: student.today,
-  created_at: context.clock.now(),
-});
+async function toRows(context, student, findings) {
+  const texts = await wordFindings(context, findings);
+  return findings.map(({ topic, subject, kind, category, body }, index) => ({
+    user_id: student.id,
+    topic,
+    subject,
+    kind,
+    category,
+    text: texts[index],
+    plain_text: body.text,
+    found_on: student.today,
+    created_at: context.clock.now(),
+  }));
+}
 
 export async function makeRecommendations(context, student, book) {
   const { id, today } = student;
   const monday = weekOf(today).from;
   const dismissed = book.recommendations.filter((each) => each.dismissed_on >= monday);
-  const rows = await Promise.all(
-    chooseFindings(book, today, dismissed).map((finding) => toRow(context, student, finding)),
-  );
+  const rows = await toRows(context, student, chooseFindings(book, today, dismissed));
 
   await write(context, id, async ({ trx }) => {
     // Read again, for one may have been dismissed while the model was writing.

@@ -4,10 +4,11 @@ import { sentencesOf, supportedBy } from '../advice/fact-check.js';
 import { amountsIn, inDigits, quoted } from '../advice/numbers.js';
 import { workOut } from './answers.js';
 import { distinct, figuresIn } from './labels.js';
-import { CORRECTION, promptFor } from './prompt.js';
+import { isEcho, promptFor } from './prompt.js';
 import { readQuestions } from './questions.js';
 import { answerLeft } from './room.js';
 
+const MAX_SENTENCES = 6;
 const NO_ANSWER = 'I couldn’t answer that from your figures.';
 
 const VERDICTS = {
@@ -15,58 +16,53 @@ const VERDICTS = {
   no: /^(?:no(?=[,.!])|not)\b(?!.*\bcan afford)/i,
 };
 
-const ownWords = (text) => quoted('From your message', text);
+/** Whether a reply still gives the answer that code worked out, if there is one. */
+function agrees(text, answer) {
+  if (!text || !answer) return Boolean(text);
+  if (answer.verdict && !VERDICTS[answer.verdict].test(text)) return false;
 
-/** Whether a reply still gives the answer that code worked out. */
-const agrees = (text, { verdict, keyCents } = {}) =>
-  text !== '' &&
-  (verdict === undefined || VERDICTS[verdict].test(text)) &&
-  (keyCents === undefined || amountsIn(inDigits(text))[0] === keyCents);
+  const amounts = amountsIn(inDigits(text));
+  if ('keyCents' in answer) return amounts[0] === answer.keyCents;
+  return amounts.length === 0 || answer.figures.some(({ cents }) => amounts.includes(cents));
+}
 
 /** The supported part of the model's reply, after one more try if it fell short. */
-async function askModel({ gateways, settings }, messages, isSupported, answer) {
+async function askModel({ gateways, settings }, turn, facts) {
   const signal = AbortSignal.timeout(settings.SERVICE_TIMEOUT_MS);
-  const complete = (...more) =>
-    gateways.language.complete({
-      messages: [...messages, ...more],
-      maxTokens: 200,
-      temperature: 0.2,
-      signal,
-    });
+  const isSupported = supportedBy(facts);
 
-  const first = sentencesOf(await complete());
-  if (first.every(isSupported) && agrees(first.join(' '), answer)) return first.join(' ');
+  async function attempt(isSecondTry) {
+    const messages = promptFor(turn, { isSecondTry });
+    const request = { messages, maxTokens: 150, temperature: 0.2, signal };
+    const said = sentencesOf(await gateways.language.complete(request)).slice(0, MAX_SENTENCES);
+    const kept = said.filter((sentence) => isSupported(sentence) && !isEcho(sentence));
+    const text = kept.join(' ');
+    return agrees(text, turn.answer) ? { text, isWhole: kept.length === said.length } : {};
+  }
 
-  const second = await complete(
-    { role: 'assistant', content: first.join(' ') || '…' },
-    { role: 'user', content: CORRECTION },
-  ).then(sentencesOf, () => []);
-  return [second, first]
-    .map((sentences) => sentences.filter(isSupported).join(' '))
-    .find((text) => agrees(text, answer));
+  const first = await attempt(false);
+  if (first.isWhole) return first.text;
+  const second = await attempt(true).catch(() => first);
+  return second.text ?? first.text;
 }
 
 /** Resolves to the reply's `text` and its labelled `figures`. */
-export async function writeReply(context, { summary, finding, thread, text }) {
-  const turns = [...thread, { role: 'user', text }];
-  const asked = turns.filter(({ role }) => role === 'user').map((turn) => inDigits(turn.text));
+export async function writeReply(context, turn) {
+  const { summary, finding, thread, text } = turn;
+  const asked = [...thread.filter(({ role }) => role === 'user'), { text }].map((question) =>
+    inDigits(question.text),
+  );
   // Earlier questions are answered afresh, so that a follow-up can't repeat a figure gone stale.
   const [answer, ...earlier] = readQuestions(asked, summary)
     .map((question) => workOut(summary, question))
     .reverse();
 
-  const sections = {
-    ...summary.sections,
-    'The advice that the student is asking about': finding ? [finding.body] : [],
-    'The correct answer to the last message': answer ? [answer] : [],
-  };
+  const ownWords = asked.map((question) => quoted('From your message', question));
   const sources = [
     join([answer, finding?.body]),
-    join([...Object.values(summary.sections).flat(), ...earlier, ...asked.map(ownWords)]),
+    join([...Object.values(summary.sections).flat(), ...earlier, ...ownWords]),
   ];
-
-  const isSupported = supportedBy(join(sources));
-  const worded = await askModel(context, promptFor(sections, turns), isSupported, answer);
+  const worded = await askModel(context, { ...turn, answer }, join(sources));
   if (worded) return { text: worded, figures: figuresIn(worded, sources) };
 
   const plain = answer ?? join([NO_ANSWER, finding?.body ?? answerLeft(summary, {})]);
