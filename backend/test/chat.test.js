@@ -110,7 +110,14 @@ test('true figures don’t excuse a wrong answer', async () => {
 
 test('junk never reaches the thread', async () => {
   const student = await aStudent();
-  for (const junk of ['', '{"answer": "fine"}', '<p>Hello</p>', 'Bad \u0000 byte', '?!?!', 'Never scold.']) {
+  for (const junk of [
+    '',
+    '{"answer": "fine"}',
+    '<p>Hello</p>',
+    'Bad \u0000 byte',
+    '?!?!',
+    'Never scold.',
+  ]) {
     model.script(junk, junk);
     assert.match((await ask(student, 'Thoughts?')).text, /^I couldn’t answer that.* \$57 left/);
   }

@@ -15,5 +15,7 @@ function chatReply(summary, question) {
 export function adviceReply({ messages, response_format }) {
   if (response_format) return '{}';
   const [instructions, last] = [messages[0].content, messages.at(-1).content];
-  return instructions.startsWith('Reword') ? last.replace('Note: ', '') : chatReply(instructions, last);
+  return instructions.startsWith('Reword')
+    ? last.replace('Note: ', '')
+    : chatReply(instructions, last);
 }

@@ -4,7 +4,7 @@
  * statements, and what is at stake is a gap in full, or one week of a cost that repeats.
  * The server chooses and words findings, and whoever shows one checks it again first.
  */
-import { compareText } from '../lists.js';
+import { compareText, groupBy } from '../lists.js';
 import { goalFindings } from './goal-pace.js';
 import { habitFindings } from './habits.js';
 import { lastWeekFindings } from './last-week.js';
@@ -66,10 +66,13 @@ export function chooseFindings(book, today, dismissed = []) {
   return [...new Set([...leaders, ...ranked])].slice(0, MAX_RECOMMENDATIONS).sort(mostAtStake);
 }
 
-/** A recommendation's finding as the book now has it, or undefined when it no longer holds. */
-export function recheck(recommendation, book, today) {
-  const { topic, found_on: foundOn } = recommendation;
-  return findingsOn(topic, book, LOOKING_BACK.includes(topic) ? foundOn : today).find((finding) =>
-    isSameFinding(finding, recommendation),
+/** The findings behind recommendations as the book now has them, less any that no longer hold. */
+export const recheck = (recommendations, book, today) =>
+  [...groupBy(recommendations, ({ topic }) => topic)].flatMap(([topic, group]) =>
+    findingsOn(topic, book, LOOKING_BACK.includes(topic) ? group[0].found_on : today)
+      .map((finding) => ({
+        ...finding,
+        stored: group.find((each) => isSameFinding(each, finding)),
+      }))
+      .filter(({ stored }) => stored),
   );
-}

@@ -1,4 +1,4 @@
-import { currentAdvice, tipFor } from '@quarterjar/rules/advice/current';
+import { currentAdvice, withTips } from '@quarterjar/rules/advice/current';
 import { hasEnoughData, TOO_LITTLE_DATA } from '@quarterjar/rules/advice/past';
 import { keptSince } from '@quarterjar/rules/history';
 import { RUNWAY_KINDS } from '@quarterjar/rules/term/runway';
@@ -23,9 +23,8 @@ export async function loadAdviceBook(context, student) {
 
 export async function listRecommendations(context, student) {
   const book = await loadAdviceBook(context, student);
-  const withTip = (each) => ({ ...each, tip: tipFor(each, book.tips) ?? null });
   return {
-    ...wholeList(currentAdvice(book, student.today).map(withTip)),
+    ...wholeList(withTips(currentAdvice(book, student.today), book.tips)),
     notice: hasEnoughData(book, student.today) ? null : TOO_LITTLE_DATA,
   };
 }

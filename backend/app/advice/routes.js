@@ -22,4 +22,11 @@ export const routes = [
     handle: (context, { student, params, body }) =>
       setDismissed(context, student, params.id, body.dismissed),
   },
+  {
+    // The record stays until the week ends, or the next run would bring its finding back.
+    route: 'DELETE /recommendations/:id',
+    async handle(context, { student, params }) {
+      await setDismissed(context, student, params.id, true);
+    },
+  },
 ];

@@ -19,7 +19,7 @@ export const questionLimit = defineDailyLimit({
 function findingAskedAbout(book, today, id) {
   const recommendation = book.recommendations.find((each) => each.id === id);
   if (!recommendation) throw notFound('recommendation');
-  return recheck(recommendation, book, today);
+  return recheck([recommendation], book, today)[0];
 }
 
 /** Returns false when a retry of the same question got there first. */

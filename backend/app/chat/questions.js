@@ -7,7 +7,7 @@ import { subjectIn } from './subjects.js';
 /** The first that matches wins. */
 const INTENTS = Object.entries({
   afford:
-    /\bafford\b|\b(?:can|could|should) i (?:still )?(?:buy|get|spend|go|swing|order|pay|do)\b|\b(?:enough|room|ok|okay) (?:money )?(?:for|to)\b/,
+    /\bafford\b|(?<!(?:what|where|when|how) )\b(?:can|could|should) i (?:still )?(?:buy|get|spend|go|swing|order|pay)\b|\b(?:enough|room|ok|okay) (?:money )?(?:for|to)\b/,
   owed: /\bowes? me\b|\bowed\b/,
   mealPlan: /\bmeal plan\b|\bdining dollars\b|\bswipes\b/,
   runway: /\brunway\b|\bfinals\b|\brun out\b|\bmoney (?:going to )?last\b(?! week| month)/,

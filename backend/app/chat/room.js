@@ -3,6 +3,8 @@ import { allowancesOn } from '@quarterjar/rules/advice/allowances';
 import { findingsOn } from '@quarterjar/rules/advice/findings';
 import { figure, join, say } from '@quarterjar/rules/advice/statements';
 
+const NEEDS = ['housing', 'education', 'health', 'groceries'];
+
 const NO_LIMIT = say`Set a weekly limit in Budgets, and I can tell you what’s left.`;
 
 function limitAndBudget({ book, today }, { subject }) {
@@ -50,8 +52,10 @@ export function answerAfford(summary, question) {
   const before = nextWeek ? say`Next week starts fresh, with ${limit.allowed}.` : standing(limit);
   if (after < 0) {
     const over = figure('Over the limit after that', -after);
-    const answer = say`Not within your limit. ${before} Spending ${price} would put you ${over} over.`;
-    return { ...answer, verdict: 'no' };
+    const effect = say`${before} Spending ${price} would put you ${over} over.`;
+    return NEEDS.includes(question.subject?.category)
+      ? say`A need comes before your weekly limit. ${effect}`
+      : { ...say`Not within your limit. ${effect}`, verdict: 'no' };
   }
 
   // A weekly limit may be more than the student really has.

@@ -7,12 +7,13 @@ async function aRecommendation(student) {
 }
 
 export const examples = {
-  'GET /recommendations': async (student) => ({ id: (await aRecommendation(student)).id }),
-  'POST /ai/recommendations': async (student) => ({ id: (await aRecommendation(student)).id }),
+  'GET /recommendations': aRecommendation,
+  'POST /ai/recommendations': aRecommendation,
   'PATCH /recommendations/:id': async (student) => ({
     id: (await aRecommendation(student)).id,
     body: { dismissed: true },
   }),
+  'DELETE /recommendations/:id': aRecommendation,
   'POST /ai/chat': async (student) => ({
     body: { id: randomUUID(), text: 'Why?', context_rec_id: (await aRecommendation(student)).id },
   }),
