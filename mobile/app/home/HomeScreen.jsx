@@ -7,7 +7,7 @@ import { useProfile, useRecords, useWeek } from '../../hooks/data';
 import { useRefresh } from '../../hooks/refresh';
 import { openTab } from '../../services/navigation';
 import { openModal } from '../../stores/modals';
-import { ChatScreen } from '../advice/ChatScreen';
+import { ChatButton } from '../advice/ChatScreen';
 import { TopAdvice } from '../advice/TopAdvice';
 import { BankNotices } from '../banks/BankNotices';
 import { KeepOutOffer } from '../bills/KeepOutOffer';
@@ -53,14 +53,7 @@ export function HomeScreen() {
       floating={<AddButton />}
       actions={
         <>
-          {profile.features.chat && (
-            <IconButton
-              icon="chatbubble-ellipses-outline"
-              label="Chat"
-              background="field"
-              onPress={() => openModal(ChatScreen)}
-            />
-          )}
+          <ChatButton />
           <IconButton
             icon="person-outline"
             label="Settings"
