@@ -7,9 +7,10 @@ import { useFigures, useLedger } from './data';
 /** The next nudge that cannot be a notification, or null. */
 export function useNudgeBanner() {
   const ledger = useLedger();
-  const { permission } = useNotifications();
+  const { permission, failing } = useNotifications();
   const waiting = useFigures(waitingNudges);
-  if (!permission || permission === 'granted' || waiting.length === 0) return null;
+  const needsBanner = failing || (permission && permission !== 'granted');
+  if (!needsBanner || waiting.length === 0) return null;
 
   return {
     ...describeNudge(waiting[0]),

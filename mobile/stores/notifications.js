@@ -9,8 +9,12 @@ const MOST_PER_GROUP = 30;
 // iOS throws on a time that has passed, which it may have by the end of a long list.
 const SOONEST_MS = 5000;
 
-/** `permission` is 'granted', 'askable' or 'refused', and undefined until it has been read. */
-export const useNotifications = create(() => ({ permission: undefined }));
+export const useNotifications = create(() => ({
+  /** 'granted', 'askable' or 'refused', once it has been read. */
+  permission: undefined,
+  /** The last notice could not be shown: Chrome on Android grants permission and still refuses. */
+  failing: false,
+}));
 
 function remember(permission) {
   useNotifications.setState({ permission });
@@ -29,15 +33,12 @@ let lastTurn = Promise.resolve();
 /** Changes take turns, or an older list of reminders could land after a newer one or a sign-out. */
 const inTurn = (change) => (lastTurn = lastTurn.then(change, change));
 
-/** Resolves to whether it was shown. A browser may grant permission and still refuse. */
-export const notify = (notice) =>
-  inTurn(() => system.show(notice)).then(
-    () => true,
-    () => {
-      remember('refused');
-      return false;
-    },
-  );
+/** Resolves to whether it was shown. */
+export async function notify(notice) {
+  const [{ status }] = await Promise.allSettled([inTurn(() => system.show(notice))]);
+  useNotifications.setState({ failing: status === 'rejected' });
+  return status === 'fulfilled';
+}
 
 /** Replaces all the scheduled reminders of one group. */
 export const setReminders = (group, reminders) =>

@@ -1,7 +1,7 @@
 /** Shows each nudge that the server has recorded, once. */
 import { dateToDay } from '@quarterjar/rules/days';
 import { describeNudge, waitingNudges } from '@quarterjar/rules/nudges';
-import { notify, useNotifications } from './notifications';
+import { notify, refreshPermission } from './notifications';
 import { useSession } from './session';
 
 /** Covers the moment between showing a nudge and its mark reaching the outbox. */
@@ -12,14 +12,16 @@ export const markShown = (ledger, { id }) =>
   ledger.update('nudges', id, { shown: true }, { label: 'A nudge you’ve seen' });
 
 export async function showNudges(ledger) {
-  if (useNotifications.getState().permission !== 'granted') return;
+  const signedIn = () => useSession.getState().ledger === ledger;
+  const waiting = waitingNudges(ledger.store.getState().book, dateToDay(new Date()));
+  // Read afresh: once permission is withdrawn, the system drops a notification without a word.
+  if (waiting.length === 0 || (await refreshPermission()) !== 'granted') return;
 
-  for (const nudge of waitingNudges(ledger.store.getState().book, dateToDay(new Date()))) {
-    if (claimed.has(nudge.id)) continue;
+  for (const nudge of waiting) {
+    if (claimed.has(nudge.id) || !signedIn()) continue;
     claimed.add(nudge.id);
     const shown = await notify({ id: nudge.id, tab: 'Budgets', ...describeNudge(nudge) });
-    if (useSession.getState().ledger !== ledger) return;
-    if (shown) await markShown(ledger, nudge);
+    if (shown && signedIn()) await markShown(ledger, nudge);
     else claimed.delete(nudge.id);
   }
 }

@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures.js';
+import { watchNotifications } from './support/notifications.js';
 
 const TITLE = 'Over your Food budget';
 
@@ -8,21 +9,6 @@ async function nearlyOver(server) {
   await student.post('/budgets', { category: 'food', weekly_cents: 20_00 });
   await student.buy({ category: 'food', amount_cents: 15_00 });
   return student;
-}
-
-/** Allows the browser's real notifications. Returns a function for the titles since the page loaded. */
-async function watchNotifications({ page }) {
-  await page.context().grantPermissions(['notifications']);
-  await page.addInitScript(() => {
-    globalThis.notifications = [];
-    globalThis.Notification = class extends Notification {
-      constructor(...parts) {
-        super(...parts);
-        globalThis.notifications.push(this);
-      }
-    };
-  });
-  return () => page.evaluate(() => globalThis.notifications.map(({ title }) => title));
 }
 
 test('acceptance 3: category nudge', async ({ phone, server }) => {

@@ -1,4 +1,4 @@
-const { definedTasks } = jest.requireMock('expo-task-manager');
+import { definedTasks } from './expo-task-manager';
 
 export const { BackgroundTaskResult, BackgroundTaskStatus } = jest.requireActual(
   'expo-background-task/build/BackgroundTask.types',
