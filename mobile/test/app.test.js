@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { dateToDay } from '@quarterjar/rules/days';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { Platform } from 'react-native';
 import {
@@ -19,6 +19,9 @@ import {
 } from './support/app';
 import { device, pressBack, setOnline } from './support/device';
 import { server } from './support/server';
+
+// Skia needs a real screen. The browser tests check what it draws.
+jest.mock('../app/insights/Chart', () => ({ Chart: 'Chart' }));
 
 const LUNCH = { Amount: '25', Merchant: 'Chipotle' };
 
@@ -94,6 +97,20 @@ test('the phone’s own calendar dates a purchase, up to today', async () => {
 
   expect([mode, dateToDay(maximumDate)]).toEqual(['date', TODAY]);
   await waitFor(() => expect(student.list('transactions')).toMatchObject([{ date: '2026-10-05' }]));
+});
+
+test('a finger or a screen reader reads one day off the Insights line', async () => {
+  const student = aStudent();
+  student.buy({ date: '2026-10-04' });
+  await openApp(student);
+  await openTab('Insights');
+  fireEvent(screen.UNSAFE_getByProps({ kind: 'line' }), 'plot', { left: 40, right: 340 });
+  const line = screen.getByLabelText('Spending by day');
+
+  fireEvent(line, 'responderGrant', { nativeEvent: { locationX: 200 } });
+  await sees('Sun, Oct 4: $4.50');
+  fireEvent(line, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+  expect(line).toHaveAccessibilityValue({ text: 'Mon, Oct 5: $0.00' });
 });
 
 if (Platform.OS === 'android') {
