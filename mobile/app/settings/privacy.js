@@ -16,7 +16,7 @@ export const PRIVACY = {
     Plaid:
       'Only if you link a bank. You sign in to your bank with Plaid, and all we tell Plaid about you is a random id.',
     'A language model':
-      'For advice and chat it gets totals, such as what you spent in a category or at a shop you visit often, with your budgets, goals, bills, campus tips and what you write in chat. When a receipt or a spoken purchase is hard to read, it gets that text. It never gets your list of transactions, your e-mail address or your account numbers.',
+      'For advice and chat it gets totals, such as what you spent in a category or at a shop you visit often, with your budgets, goals, bills, term plan, campus tips and what you write in chat. When a receipt or a spoken purchase is hard to read, it gets that text. We mask card and account numbers first, and never send your list of transactions or your account details.',
     'A speech service':
       'Your recording, when you speak a purchase, to turn it into text. We don’t keep the recording.',
     'A mail service': 'Your e-mail address, when you ask us to send you a code.',
