@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { coffee, lunch, studentWithBank } from './support/banks.js';
+import { blankPicture, imageForm } from './support/receipts.js';
 import { assertRefused, serverForFile } from './support/server.js';
 
 const server = await serverForFile();
+const photo = await blankPicture(30, 40).jpeg().toBuffer();
 const LATTE = {
   category: 'education',
   note: 'Study group',
@@ -21,11 +23,14 @@ const twinOf = async (student, { id }) => (await student.get(`/transactions/${id
 async function mergedCoffee(fields) {
   const linked = await studentWithBank(server, [coffee({ id: 'c1', ...fields })]);
   const entry = await linked.student.buy(LATTE);
+  await linked.student.put(`/transactions/${entry.id}/receipt`, imageForm(photo));
   await linked.student.post(`/transactions/${entry.id}/merge`);
-  const assertOneRowFrom = async (source) =>
-    assert.deepEqual((await linked.stored()).map(studentsPart), [
-      [source, 'education', 'Study group', 'Latte'],
-    ]);
+
+  async function assertOneRowFrom(source) {
+    const rows = await linked.stored();
+    assert.deepEqual(rows.map(studentsPart), [[source, 'education', 'Study group', 'Latte']]);
+    assert.equal((await linked.student.send('GET', rows[0].receipt_image_path)).status, 200);
+  }
   return { ...linked, entry, assertOneRowFrom };
 }
 

@@ -5,7 +5,7 @@ import { openAuthSessionAsync } from 'expo-web-browser';
 import { useEffect, useEffectEvent } from 'react';
 import { useApi, useLedger } from './data';
 
-const POLL_MS = 1500;
+const POLL_MS = 1000;
 
 const isFinal = (error) => error?.status < 500;
 

@@ -31,7 +31,6 @@ export function LinkPage({ url, onDone, onLeave }) {
   return (
     <>
       <WebView
-        testID="plaid-link"
         source={{ uri: url }}
         // Otherwise the WebView itself would hand a bank app's address to the system.
         originWhitelist={['*']}

@@ -1,0 +1,2 @@
+export const openAuthSessionAsync = jest.fn();
+export const openBrowserAsync = jest.fn();
