@@ -2,10 +2,11 @@
  * Whether a series of charges is a bill, and not a habit or a coincidence. `others` are the same
  * merchant's other charges: the more there are, the easier a rhythm turns up by chance.
  */
+import { median } from '../lists.js';
 import { gapFrom } from '../settling.js';
 import { EVERYDAY_CATEGORIES } from './payments.js';
 import { isRoundRise } from './prices.js';
-import { keepsTime, mean, median } from './rhythms.js';
+import { keepsTime, mean } from './rhythms.js';
 
 /** Less than this is a routine, like the laundry; at a place to eat or drink, the usual order. */
 const FLOOR_CENTS = { weekly: 5_00, monthly: 0, termly: 10_00, yearly: 5_00 };
@@ -97,10 +98,13 @@ function hasMeteredPrice(series, others, cadence) {
   );
 }
 
+/** Whether a charge is recent and large enough to be the latest of a bill with this rhythm. */
+export const mayBeLatest = (charge, { cadence, gap, lapse }) =>
+  charge.age <= gap[1] + lapse &&
+  charge.amount_cents >= (isEatery([charge]) ? MEAL_FLOOR_CENTS : FLOOR_CENTS)[cadence];
+
 export function isBill(series, charges, { cadence, fewest, gap }) {
   if (series.length < fewest) return false;
-  if (series[0].amount_cents < (isEatery(series) ? MEAL_FLOOR_CENTS : FLOOR_CENTS)[cadence])
-    return false;
 
   const others = charges.filter((charge) => !series.includes(charge));
   const skipsOne = series.at(-1).age - series[0].age > gap[1] * (series.length - 1);

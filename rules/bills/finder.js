@@ -7,7 +7,7 @@ import { similarMerchants } from '../merchants.js';
 import { gapFrom } from '../settling.js';
 import { isOwnMove } from '../term/cash.js';
 import { merchantKey } from '../text.js';
-import { isBill } from './evidence.js';
+import { isBill, mayBeLatest } from './evidence.js';
 import { RHYTHMS, scheduleOf } from './rhythms.js';
 
 /** Two yearly charges, and a month's grace. */
@@ -50,9 +50,13 @@ function trace(newest, charges, { cadence, gap: [shortest, longest] }) {
     // A term's window can hold two terms, so there any fair price will do, and the nearer one wins.
     const unlikeness = (each) =>
       Math.max(cadence === 'termly' ? 0.35 : 0, gapFrom(price, each.amount_cents));
-    return charges
-      .filter((each) => each.age - age >= shortest + skipped && each.age - age <= longest + skipped)
-      .sort((a, b) => unlikeness(a) - unlikeness(b))[0];
+    let likest;
+    for (const each of charges) {
+      const days = each.age - age - skipped;
+      if (days > longest) break;
+      if (days >= shortest && (!likest || unlikeness(each) < unlikeness(likest))) likest = each;
+    }
+    return likest;
   }
 
   let skipFrom = cadence === 'weekly' || cadence === 'monthly' ? 0 : Infinity;
@@ -88,7 +92,7 @@ function billsAt(allCharges, today) {
   const found = [];
   let charges = allCharges;
   for (const rhythm of RHYTHMS) {
-    for (const newest of allCharges.filter(({ age }) => age <= rhythm.gap[1] + rhythm.lapse)) {
+    for (const newest of allCharges.filter((charge) => mayBeLatest(charge, rhythm))) {
       const bill = charges.includes(newest) && billEndingWith(newest, charges, rhythm, today);
       if (!bill?.active) continue;
       found.push(bill);

@@ -1,6 +1,5 @@
 /** Which rows paid which bills. Dates and amounts wobble, and a bank rarely calls the rent "Rent". */
 import { addDays, isWithin } from '../days.js';
-import { groupBy } from '../lists.js';
 import { similarMerchants } from '../merchants.js';
 import { gapFrom, recordedAfter, settle } from '../settling.js';
 import { isRoundRise } from './prices.js';
@@ -28,7 +27,7 @@ const UNFILED = ['transfer', 'other'];
 const TELLING_CENTS = 50_00;
 
 /** Whether a charge is near enough to a bill's price to be all of it. */
-export function isAboutPrice({ amount_cents: price, category }, cents) {
+function isAboutPrice({ amount_cents: price, category }, cents) {
   if (!isUneven(category)) return gapFrom(price, cents) <= 0.35;
   const mayLack = Math.max(price / 10, Math.min(price * 0.6, 50_00));
   return cents >= price - mayLack && cents <= price * 2;
@@ -48,19 +47,20 @@ const goesByAnotherName = (bill, row) =>
     ? bill.amount_cents >= TELLING_CENTS
     : row.category === bill.category);
 
-/** The rows that could be payments of a bill on some date, and which of them bear its name. */
-function candidatesFor(bill, rows) {
-  const priced = rows.filter(
-    ({ amount_cents: cents, currency }) =>
-      currency === 'USD' && (paysInFull(bill, cents) || isPart(bill, cents)),
-  );
-  const named = new Set(
-    [...groupBy(priced, (row) => row.merchant)].flatMap(([merchant, group]) =>
-      similarMerchants(merchant, bill.merchant) ? group : [],
-    ),
-  );
-  return { named, rows: priced.filter((row) => named.has(row) || goesByAnotherName(bill, row)) };
+/** Comparing names is the slow part, so each bill's record remembers its verdicts. */
+const verdictsByBill = new WeakMap();
+
+function bearsName(bill, { merchant }) {
+  if (!verdictsByBill.has(bill)) verdictsByBill.set(bill, new Map());
+  const verdicts = verdictsByBill.get(bill);
+  if (!verdicts.has(merchant)) verdicts.set(merchant, similarMerchants(merchant, bill.merchant));
+  return verdicts.get(merchant);
 }
+
+const couldPay = (bill, row) =>
+  row.currency === 'USD' &&
+  (paysInFull(bill, row.amount_cents) || isPart(bill, row.amount_cents)) &&
+  (bearsName(bill, row) || goesByAnotherName(bill, row));
 
 function around({ cadence }, { from, to }) {
   return { from: addDays(from, -REACH[cadence].far), to: addDays(to, REACH[cadence].far) };
@@ -77,7 +77,9 @@ const isUnmistakable = ({ bill, date }, row) =>
  * leftCents}`, where `rows` are those of the given ones that paid it.
  */
 export function billDues(bills, rows, range) {
-  const candidates = new Map(bills.map((bill) => [bill, candidatesFor(bill, rows)]));
+  const candidates = new Map(
+    bills.map((bill) => [bill, rows.filter((row) => couldPay(bill, row))]),
+  );
   const dues = bills.flatMap((bill) =>
     dueDates(bill, around(bill, range)).map((date) => ({
       bill,
@@ -88,12 +90,12 @@ export function billDues(bills, rows, range) {
 
   function rowsFor({ bill, date }) {
     const reach = around(bill, { from: date, to: date });
-    return candidates.get(bill).rows.filter((row) => isWithin(row.date, reach));
+    return candidates.get(bill).filter((row) => isWithin(row.date, reach));
   }
 
   return settle(dues, rowsFor, ({ due, row, cents, days }) => {
     const { bill } = due;
-    const named = candidates.get(bill).named.has(row);
+    const named = bearsName(bill, row);
     const inTime = days <= REACH[bill.cadence].near || (named && isUnmistakable(due, row));
     return inTime && { named, whole: paysInFull(bill, cents) };
   });

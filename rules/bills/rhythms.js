@@ -1,5 +1,6 @@
 /** The rhythms that charges can keep. A charge here has an `age`: the days from it to today. */
 import { addDays, addMonths, daysBetween } from '../days.js';
+import { median } from '../lists.js';
 import { dueDateAfter } from './schedule.js';
 
 /**
@@ -13,8 +14,6 @@ export const RHYTHMS = [
   { cadence: 'termly', gap: [65, 240], fewest: 3, lapse: 35 },
   { cadence: 'yearly', gap: [350, 380], fewest: 2, lapse: 30 },
 ];
-
-export const median = (numbers) => [...numbers].sort((a, b) => a - b)[numbers.length >> 1];
 
 export const mean = (numbers) => numbers.reduce((sum, number) => sum + number) / numbers.length;
 

@@ -1,6 +1,7 @@
 /** Which of the bills that were found the student has yet to confirm or dismiss. */
 import { similarMerchants } from '../merchants.js';
-import { billDues, isAboutPrice } from './payments.js';
+import { gapFrom } from '../settling.js';
+import { billDues } from './payments.js';
 
 /** "Rent", added by hand, is the bill that the bank calls "Zelle to Maya Chen". */
 function paysKnownBill(bills, { merchant, category, charges }) {
@@ -10,8 +11,10 @@ function paysKnownBill(bills, { merchant, category, charges }) {
 }
 
 export function undecided({ bills = [], dismissed_bills: dismissed = [] }, found) {
+  // By price as well as name, since one merchant can hold two subscriptions.
   const isSame = (known, each) =>
-    similarMerchants(known.merchant, each.merchant) && isAboutPrice(each, known.amount_cents);
+    each.charges.some((charge) => gapFrom(charge.amount_cents, known.amount_cents) <= 0.05) &&
+    similarMerchants(known.merchant, each.merchant);
   return found.filter(
     (each) =>
       ![...bills, ...dismissed].some((known) => isSame(known, each)) && !paysKnownBill(bills, each),

@@ -176,6 +176,17 @@ test('rent that was added by hand is not suggested again under the bank’s name
   assert.deepEqual(undecided({ bills: [aBill()] }, found), []);
 });
 
+test('confirming one of a merchant’s two subscriptions leaves the other to decide', () => {
+  const music = monthly('Apple', 'other', Array(4).fill(10_99));
+  const storage = music.map((row) => ({
+    ...row,
+    amount_cents: 9_99,
+    date: addDays(row.date, -12),
+  }));
+  const [first, second] = findBills([...music, ...storage], MONDAY);
+  assert.deepEqual(undecided({ bills: [aBill(first)] }, [first, second]), [second]);
+});
+
 test('the finder has 95% precision and 90% recall on the held-out histories', () => {
   const { precision, recall } = score(
     [...Array(200).keys()].flatMap((seed) => judge(schoolYearHistory(seed))),

@@ -45,7 +45,6 @@ test('a student plans a term, lives by its figure, and is offered the next', asy
   await phone.sees('$700 kept out of the limit');
   await phone.ringShows('$0', '$140');
 
-  await openBudgetsOn('2027-02-25');
   await openBudgetsOn('2027-03-15');
   await phone.tap(/Plan your next term/);
   await phone.fill({ 'Last day of the term': '2027-06-06', 'Cash and checking': '$2,900' });
@@ -57,7 +56,7 @@ test('aid that comes late leaves a student short, with help on campus, offline t
   phone,
   server,
 }) => {
-  const student = await server.signUp({ campus_id: 'davis' });
+  const student = await server.signUp({ campus_id: 'berkeley' });
   await phone.open(student);
   await phone.openTab('Budgets');
   await phone.tap(/Make it last until finals/);

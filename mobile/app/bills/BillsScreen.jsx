@@ -1,4 +1,4 @@
-import { formatMoney, formatShortMoney } from '@quarterjar/rules/money';
+import { formatShortMoney } from '@quarterjar/rules/money';
 import { countOf } from '@quarterjar/rules/text';
 import { Banner, ErrorBanner } from '../../components/Banner';
 import { Button, TextButton } from '../../components/Button';
@@ -17,7 +17,8 @@ const Total = ({ standings, yearlyCents }) => (
   <Card color="aqua" gap={0}>
     <Text size="title">{formatShortMoney(yearlyCents)} a year</Text>
     <Text size="small">
-      {countOf(standings.length, 'bill')}, about {formatMoney(Math.round(yearlyCents / 12))} a month
+      {countOf(standings.length, 'bill')}, about{' '}
+      {formatShortMoney(Math.round(yearlyCents / 1200) * 100)} a month
     </Text>
   </Card>
 );

@@ -4,7 +4,7 @@ import { Text } from '../../components/Text';
 import { useTips } from '../../hooks/tips';
 import { TipCard } from '../tips/TipCard';
 
-const TOPICS = ['pantry', 'calfresh', 'emergency_aid'];
+const TOPICS = ['pantry', 'calfresh', 'emergency_aid', 'short_term_loans'];
 
 export function BasicNeeds() {
   const { tips } = useTips();
@@ -12,9 +12,8 @@ export function BasicNeeds() {
   return (
     <Section title="Help on campus">
       <Text size="small" color="muted">
-        {help.length > 0
-          ? 'Lots of students come up short. These offices can tell you what is open to you.'
-          : 'Lots of students come up short. Ask your financial aid office about a food pantry, food benefits and emergency aid.'}
+        Lots of students come up short. Your campus’s basic needs or financial aid office can tell
+        you what food help and emergency aid are open to you.
       </Text>
       {help.map((tip) => (
         <TipCard key={tip.id} tip={tip} />
