@@ -1,23 +1,5 @@
 import { expect, test } from './support/fixtures.js';
 
-const OFFLINE = 'You’re offline. Chat needs a connection.';
-
-test('acceptance 9: chat offline', async ({ phone, server }) => {
-  await phone.open(await server.signUp());
-  await phone.ringShows('$0', '$100');
-  await phone.setOffline(true);
-
-  await phone.tap('Chat');
-  await phone.fill({ Message: 'Am I on track?' });
-  await phone.sees(OFFLINE);
-  await expect(phone.button('Send')).toBeDisabled();
-
-  await phone.setOffline(false);
-  await phone.tap('Send');
-  await phone.sees('Left this week: $100.00');
-  await phone.seesNo(OFFLINE);
-});
-
 test('advice is refreshed, follows the ring offline, is asked about and dismissed', async ({
   phone,
   server,

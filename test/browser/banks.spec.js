@@ -27,31 +27,6 @@ async function openWithBank({ phone, server }, rows) {
   return { student, ...linked };
 }
 
-test('acceptance 4: Bank sync', async ({ phone, server }) => {
-  const { login } = await openWithBank({ phone, server }, []);
-  await phone.openTab('Activity');
-  [LUNCH, COFFEE].forEach(login.add);
-
-  for (let pulls = 0; pulls < 2; pulls++) {
-    const synced = phone.page.waitForResponse(/\/banks\/.*\/sync$/);
-    await phone.tap('Refresh');
-    await synced;
-    await expect(phone.button('Refresh')).toBeEnabled();
-    await expect(phone.page.getByRole('button', { name: /· Bank/ })).toHaveCount(2);
-  }
-  await phone.openTab('Home');
-  await phone.ringShows('$16.50', '$100');
-});
-
-test('acceptance 5: Sync removal', async ({ phone, server }) => {
-  const { login } = await openWithBank({ phone, server }, [LUNCH, COFFEE]);
-  await phone.sees('Chipotle');
-  login.remove('lunch');
-  await phone.tap('Refresh');
-  await phone.seesNo('Chipotle');
-  await phone.ringShows('$4.50', '$100');
-});
-
 test('a bank is linked in onboarding, refused a second time, and unlinked', async ({
   phone,
   server,

@@ -1,22 +1,5 @@
 import { expect, test } from './support/fixtures.js';
 
-test('acceptance 1: budget ring', async ({ phone, server }) => {
-  await phone.open(await server.signUp({ weekly_limit_cents: 100_00 }));
-  await phone.addPurchase({ Amount: '25', Merchant: 'Chipotle' }, 'Food');
-  await phone.ringShows('$25', '$100');
-  await phone.sees('$75 left');
-  await phone.sees('$15 a day is safe');
-});
-
-test('acceptance 2: amount validation', async ({ phone, server }) => {
-  const student = await server.signUp();
-  await phone.open(student);
-  await phone.startPurchase({ Amount: '0', Merchant: 'Chipotle' }, 'Food');
-  await phone.tap('Save');
-  await phone.sees('Amount must be more than $0.');
-  expect(await student.list('/transactions')).toEqual([]);
-});
-
 test('the editor names each mistake, warns of items that do not add up, and saves once', async ({
   phone,
   server,

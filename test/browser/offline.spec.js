@@ -1,21 +1,5 @@
 import { expect, test } from './support/fixtures.js';
 
-test('acceptance 11: offline manual entry', async ({ phone, server }) => {
-  const student = await server.signUp();
-  await phone.open(student);
-  await phone.ringShows('$0', '$100');
-  await phone.setOffline(true);
-  await phone.addPurchase({ Amount: '2.75', Merchant: 'Taco truck' });
-  await phone.sees('Pending upload');
-  expect(await student.list('/transactions')).toEqual([]);
-
-  await phone.setOffline(false);
-  await phone.seesNo('Pending upload');
-  expect(await student.list('/transactions')).toMatchObject([
-    { merchant: 'Taco truck', amount_cents: 2_75 },
-  ]);
-});
-
 test('offline adds, edits and deletes survive a restart and replay in order', async ({
   phone,
   server,

@@ -7,7 +7,11 @@ import { TIME_ZONE } from '../../server.js';
 
 export const LAUNCH_OPTIONS = {
   executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
-  args: ['--disable-gpu'],
+  args: [
+    '--disable-gpu',
+    '--use-fake-device-for-media-stream',
+    `--use-file-for-fake-audio-capture=${path.join(import.meta.dirname, 'latte.wav')}`,
+  ],
 };
 
 export const PHONE = {
