@@ -22,14 +22,19 @@ export function nudgesDue(book, today) {
   return limitMet ? [...due, nudge(null, week.spentCents, week.limitCents)] : due;
 }
 
-/** The nudges that a phone has yet to show. One from a week that has ended is no longer news. */
-export function waitingNudges({ nudges, profile }, today) {
+/** The current week's unshown nudges whose threshold is still crossed, with recomputed amounts. */
+export function listPendingNudges(book, today) {
   const weekStart = weekOf(today).from;
-  return nudges.filter((each) => profile.nudges_on && !each.shown && each.week_start === weekStart);
+  const unshown = book.nudges.filter((nudge) => !nudge.shown && nudge.week_start === weekStart);
+  if (!book.profile.nudges_on || unshown.length === 0) return [];
+
+  return nudgesDue(book, today).flatMap((due) =>
+    unshown.filter(({ category }) => category === due.category).map(({ id }) => ({ id, ...due })),
+  );
 }
 
 export function describeNudge({ category, spent_cents: spentCents, limit_cents: limitCents }) {
-  const spent = `Spending hit ${formatShortMoney(spentCents)} of ${formatShortMoney(limitCents)}`;
+  const spent = `You’ve spent ${formatShortMoney(spentCents)} of ${formatShortMoney(limitCents)}`;
   return {
     title: category ? `Over your ${capitalize(category)} budget` : 'Weekly limit reached',
     body: `${spent} this week. Monday is a fresh start.`,

@@ -1,7 +1,7 @@
 /** Keeps nudges and the check-in reminder coming, with the app open or closed. */
 import { checkInReminders } from '@quarterjar/rules/check-ins';
 import { dateToDay } from '@quarterjar/rules/days';
-import { waitingNudges } from '@quarterjar/rules/nudges';
+import { listPendingNudges } from '@quarterjar/rules/nudges';
 import { useEffect } from 'react';
 import {
   defineBackgroundTask,
@@ -50,7 +50,7 @@ export function useNotifier() {
   const { permission } = useNotifications();
   const { checkin_time: time, tz } = useProfile();
   const checkIns = useRecords('check_ins');
-  const waiting = useFigures(waitingNudges);
+  const waiting = useFigures(listPendingNudges);
 
   useEffect(() => {
     refreshPermission();

@@ -1,4 +1,4 @@
-import { describeNudge, waitingNudges } from '@quarterjar/rules/nudges';
+import { describeNudge, listPendingNudges } from '@quarterjar/rules/nudges';
 import { openTab } from '../services/navigation';
 import { askToNotify, useNotifications } from '../stores/notifications';
 import { markShown } from '../stores/nudges';
@@ -8,7 +8,7 @@ import { useFigures, useLedger } from './data';
 export function useNudgeBanner() {
   const ledger = useLedger();
   const { permission, failing } = useNotifications();
-  const waiting = useFigures(waitingNudges);
+  const waiting = useFigures(listPendingNudges);
   const needsBanner = failing || (permission && permission !== 'granted');
   if (!needsBanner || waiting.length === 0) return null;
 

@@ -1,6 +1,6 @@
 /** Shows each nudge that the server has recorded, once. */
 import { dateToDay } from '@quarterjar/rules/days';
-import { describeNudge, waitingNudges } from '@quarterjar/rules/nudges';
+import { describeNudge, listPendingNudges } from '@quarterjar/rules/nudges';
 import { notify, refreshPermission } from './notifications';
 import { useSession } from './session';
 
@@ -13,7 +13,7 @@ export const markShown = (ledger, { id }) =>
 
 export async function showNudges(ledger) {
   const signedIn = () => useSession.getState().ledger === ledger;
-  const waiting = waitingNudges(ledger.store.getState().book, dateToDay(new Date()));
+  const waiting = listPendingNudges(ledger.store.getState().book, dateToDay(new Date()));
   // Read afresh: once permission is withdrawn, the system drops a notification without a word.
   if (waiting.length === 0 || (await refreshPermission()) !== 'granted') return;
 

@@ -15,8 +15,6 @@ const addNudge = (student, fields) =>
   student.put('nudges', {
     category: 'food',
     week_start: '2026-10-05',
-    spent_cents: 25_00,
-    limit_cents: 20_00,
     shown: false,
     ...fields,
   });
@@ -32,8 +30,12 @@ const remindersRun = (first, last) =>
     expect([times.length, times[0], times.at(-1)]).toEqual([30, new Date(first), new Date(last)]);
   });
 
+/** Week spend exceeds a $20 food budget and equals the $100 weekly limit. */
 async function openWithPermission() {
   const student = aStudent();
+  student.put('budgets', { category: 'food', weekly_cents: 20_00 });
+  student.buy({ category: 'food', amount_cents: 25_00 });
+  student.buy({ amount_cents: 75_00 });
   tray.answer = true;
   await openApp(student);
   await remindersRun('2026-10-07T20:00', '2026-11-05T20:00');
@@ -147,6 +149,29 @@ test('once permission is withdrawn a nudge is a banner, until it is given again'
   await setAppState('active');
   await remindersRun('2026-10-08T20:00', '2026-11-06T20:00');
   expect(shownTitles()).toEqual(['Weekly limit reached']);
+});
+
+test('a nudge is not marked shown when permission was revoked since it was last read', async () => {
+  const student = await openWithPermission();
+  tray.answer = false;
+  addNudge(student);
+  await announceChange();
+
+  await sees(TITLE);
+  expect(student.list('nudges')[0].shown).toBe(false);
+});
+
+test('a nudge banner is removed when spending falls back below the limit', async () => {
+  const student = aStudent();
+  const mistyped = student.buy({ amount_cents: 450_00 });
+  addNudge(student, { category: null });
+  await openApp(student);
+  await sees('Weekly limit reached');
+
+  student.buy({ id: mistyped.id });
+  await announceChange();
+  await sees('$95.50 left');
+  expect(screen.queryByText('Weekly limit reached')).toBeNull();
 });
 
 test('a sign-in that ends while the app is closed takes everything with it', async () => {
