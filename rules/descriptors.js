@@ -17,13 +17,13 @@ const BANK_WORDING = anyOf(`
   (?:visa )?(?:debit|check|chk) ?card, (?:visa )?dda (?:pur|purchase), dbt (?:crd|purchase),
   (?:pos|ach|ccd|ckcd|pin|mobile|recurring|preauthorized|electronic|external|visa) (?:debit|purchase|withdrawal),
   (?:pos|ach) (?:payment|deposit|credit|adjustment|hold), point of sale, (?:pin )?pos(?: pin)?, nnt, pending,
-  purchase, withdrawal, debit, recurring, signature
+  business to business ach, purchase, withdrawal, debit, recurring, signature
 `);
 const NUMBER = String.raw`(?:[#*\dX]{4,}|XXX|[\dX]{2,4}(?:[/-][\dX]{2,})+)`;
 const PREAMBLE = new RegExp(`^(?:(?:${BANK_WORDING}|${NUMBER})[\\s:,/-]+)+`, 'i');
 
 const PROCESSOR =
-  /^(?:(?:[a-z]{2,3}|paypal|google|clover|sumup) ?\* ?(?=\S*[a-z])|paypal inst xfer |sp )/i;
+  /^(?:(?:[a-z]{2,3}|paypal|google|clover|sumup) ?\* ?(?=\S*[a-z])(?!\d\S*\d{3})|paypal inst xfer |sp )/i;
 
 /** Names that descriptors abbreviate, or that capitals alone would not restore. */
 const BRANDS = [
@@ -36,7 +36,7 @@ const BRANDS = [
   [/^paypal\b(?! ?\*| inst)/i, 'PayPal'],
   [/^mcdonald/i, "McDonald's"],
   [/^uber[ *]*eats/i, 'Uber Eats'],
-  [/^uber[ *]+(?:trip|pending)/i, 'Uber'],
+  [/^ube?r[ *]+(?:trip|pending)/i, 'Uber'],
   [/^(?:wal-?mart|wm superc)/i, 'Walmart'],
   [/^wholefds/i, 'Whole Foods'],
 ];
@@ -45,7 +45,7 @@ const BRANDS = [
 const TAILS = [
   /\s?[*;#%]| [/-] /,
   /\s(?:(?:ppd|web|ccd|co) id|des|id|indn|type|via|ref|conf|confirmation|seq|trn)\s?[:#]/i,
-  /\s(?:ppd|ccd|dda|ach|pos)\b|\s?debit card purchase/i,
+  /\s(?:ppd|ccd|dda|ach|pos|for a transaction)\b|\s?debit card purchase/i,
   // A word with a number in it, which some banks mask with Xs.
   /\s\S*(?:\d{3}|\d[/:-]\d|XX)|(?<=[^\s\dX])(?:\d{3}|X{4})/,
   /\s(?:https?|www\.|\S+\.(?:com?|net|org)\b)/i,
@@ -55,12 +55,19 @@ const STATE = anyOf(`
   AK,AL,AR,AZ,CA,CT,DC,DE,FL,GA,HI,IA,IL,KS,KY,MA,MD,MN,MO,MS,MT,NC,ND,NE,NH,NJ,NM,NV,NY,OH,OR,
   PA,RI,SC,SD,TN,TX,UT,VA,VT,WA,WI,WV,WY
 `); // CO, ID, IN, LA, ME, MI and OK end too many names to be read as states.
-const CITY_PREFIXES = 'San,Santa,Los,Las,La,El,New,Isla,Palo,Long,West,Fort';
-const CITY = `(?:${anyOf(`${CITY_PREFIXES},${CITY_PREFIXES.toUpperCase()}`)} )?\\S{3,}`;
-const PLACE = new RegExp(`(?: ${CITY})?,? ${STATE}(?: ?USA?)?$`);
+const matchTitleOrUpperCase = (words) => anyOf(`${words},${words.toUpperCase()}`);
+const CITY_PREFIX = matchTitleOrUpperCase('San,Santa,Los,Las,La,El,New,Isla,Palo,Long,West,Fort');
+const BUSINESS_TYPE = matchTitleOrUpperCase(
+  'Cafe,Coffee,Market,Store,Shop,Grill,Pizza,Deli,Barber',
+);
+const CITY = `(?:${CITY_PREFIX} )?(?!${BUSINESS_TYPE}\\b)\\S{3,}`;
+// A city or state that follows "of" is part of the name, as in "CITY OF DAVIS CA".
+const NOT_AFTER_OF = `(?<! (?:OF|[Oo]f)(?: ${CITY_PREFIX})?)`;
+const PLACE = new RegExp(`${NOT_AFTER_OF}(?: ${CITY})?,? ${STATE}(?: ?USA?)?$`);
 
 /** Words that only led up to the part that was cut off. */
-const DANGLING = /(?: (?:on|of|from|for|for a|date|card:?|store \d+))+$/i;
+const DANGLING =
+  /(?: (?:on|of|from|for|for a|ending in|date|(?<!(?:credit|gift|apple) )card:?|store \d+))+$/i;
 
 const ENDING = /(?:\.(?:com?|net|org)\b.*|,? (?:inc|llc|ltd|corp)\b\.?)?[\s.,:/&-]*$/i;
 
@@ -93,11 +100,24 @@ export const tidyDescriptor = (descriptor) =>
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
 
+/** A state code, preposition or bank abbreviation that identifies nothing on its own. */
+const FRAGMENT = new RegExp(`^(?:${STATE}|from|to|aut|wt)$`, 'i');
+
+/** Removes every word of `text` that contains a digit or a masked number. */
+const removeReferences = (text) =>
+  text
+    .split(' ')
+    .filter((word) => !/\d|XX|#/.test(word))
+    .join(' ');
+
 /** "SQ *CAMPUS CAFE DAVIS CA" becomes "Campus Cafe". */
 export function readableMerchant(descriptor) {
   const whole = tidyDescriptor(descriptor);
   const text = whole.replace(/^.*merchant name: /i, '').replace(PREAMBLE, '');
   const merchant = text.replace(PROCESSOR, '');
   const brand = BRANDS.find(([pattern]) => pattern.test(text) || pattern.test(merchant));
-  return brand?.[1] ?? nameCase(withoutTail(merchant) || whole);
+  if (brand) return brand[1];
+
+  const name = withoutTail(merchant);
+  return nameCase((FRAGMENT.test(name) ? removeReferences(whole) : name) || whole);
 }

@@ -18,17 +18,22 @@ const SYNONYMS = new Map(
     groceries: 'market',
     supermarket: 'market',
     pizzeria: 'pizza',
+    eleven: '11',
   }),
 );
 
-/** Places and trades. Many merchants share one, so it is no likeness by itself. */
-const COMMON = wordSet(`
-  campus university college student uc city downtown village davis berkeley irvine merced riverside
-  cafe tea market gas pizza burger taco bar grill kitchen deli bakery food book barber pharmacy
+const singular = (word) => word.replace(/(?<=\w{2}[^s])s$/, '');
+
+/** Locations and business types. Many merchants share these words, so one alone is not a match. */
+const GENERIC_WORDS = wordSet(`
+  campus university college student city downtown village davis berkeley irvine merced riverside
+  uc ucb ucd uci ucla ucm ucr ucsb ucsc ucsd
+  cafe tea market gas pizza burger taco bar grill kitchen deli bakery food book barber pharmacy bike
   payment transfer fee
 `);
 
-const singular = (word) => word.replace(/(?<=\w{2}[^s])s$/, '');
+// Names are compared after stemming, which also strips the final s of "campus" and "davis".
+const GENERIC_STEMS = new Set([...GENERIC_WORDS].map(singular));
 
 const wordsOf = (name) =>
   foldText(name)
@@ -58,7 +63,7 @@ const opens = (part, whole) =>
 
 function isPartOf(part, whole) {
   if (part.length === 0) return false;
-  if (part.length === 1 && COMMON.has(part[0]) && whole.length > 1) return false;
+  if (part.length === 1 && GENERIC_STEMS.has(part[0]) && whole.length > 1) return false;
   const inWhole = (word) =>
     whole.some((other) => spelledAlike(word, other) || isCutFrom(part, word, other));
   return opens(part, whole) || part.every(inWhole);

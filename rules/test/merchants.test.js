@@ -28,6 +28,25 @@ test('a descriptor loses its wording, processor, references and place', () => {
   }
 });
 
+test('a word that looks like a suffix is kept when it completes the name', () => {
+  for (const [descriptor, expected] of [
+    ['CITY OF SAN DIEGO CA', 'City of San Diego'],
+    ['SQ *CAMPUS CAFE CA', 'Campus Cafe'],
+    ['CREDIT CARD 4410 PAYMENT', 'Credit Card'],
+    ['GIFT CARD 8812', 'Gift Card'],
+  ]) {
+    assert.equal(readableMerchant(descriptor), expected);
+  }
+});
+
+test('a short name before a tracking number is not treated as a processor prefix', () => {
+  assert.equal(readableMerchant('UPS*1Z999AA10 800-555-0100'), 'UPS');
+});
+
+test('a descriptor that would reduce to a fragment keeps its other words', () => {
+  assert.equal(readableMerchant('FROM 0041 SHARE SAVINGS'), 'From Share Savings');
+});
+
 test('a payment between people is named for the person, when there is one', () => {
   for (const [descriptor, name] of [
     ['Zelle payment to Maya Chen 20931187', 'Zelle to Maya Chen'],
@@ -58,6 +77,7 @@ test('names of one merchant are similar', () => {
     ['chickfila', 'CHICK-FIL-A #0231'],
     ['Chipolte', 'Chipotle Mexican Grill'],
     ['Shell gas', 'SHELL OIL 5744'],
+    ['7-11', '7-ELEVEN 33019'],
     ['Peets', 'Peet’s Coffee & Tea'],
     ['The Habit', 'HABIT BURGER GRILL'],
     ['Barnes and Noble', 'BARNES & NOBLE #2201'],
@@ -72,6 +92,8 @@ test('names of one merchant are similar', () => {
 test('a shared place, trade or beginning is no likeness', () => {
   for (const [a, b] of [
     ['Campus Barber', 'Campus Cafe'],
+    ['Campus Store', 'Campus Cafe'],
+    ['UCLA Store', 'UCLA Parking'],
     ['Campus Barber', 'Shell'],
     ['Davis Barber', "TRADER JOE'S #552 DAVIS CA"],
     ['Philz Coffee', 'Peet’s Coffee'],
