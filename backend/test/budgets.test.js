@@ -127,3 +127,10 @@ test('tips for the biggest categories come first, and keep their ids over a rest
   await loadContent(server.context);
   assert.deepEqual(await student.list('/tips'), tips);
 });
+
+test('a second check-in without a note keeps the stored note', async () => {
+  const student = await server.signUp();
+  await student.post('/check-ins', { date: TODAY, mood: 'ok', note: 'Rent was due' });
+  const checkIn = await student.post('/check-ins', { date: TODAY, mood: 'good' });
+  assert.deepEqual([checkIn.mood, checkIn.note], ['good', 'Rent was due']);
+});

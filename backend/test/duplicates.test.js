@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { MAX_NOTE_LENGTH } from '@quarterjar/rules/schemas/transactions';
 import { coffee, lunch, studentWithBank } from './support/banks.js';
 import { blankPicture, imageForm } from './support/receipts.js';
 import { assertRefused, serverForFile } from './support/server.js';
@@ -164,4 +165,12 @@ test('a flag goes with its bank row, and phones hear of it', async () => {
     assert.equal(recordOf(entry.id).duplicate_of, null);
     assert.equal(recordOf(entry.duplicate_of), null);
   }
+});
+
+test('merge does not truncate notes whose combined length exceeds MAX_NOTE_LENGTH', async () => {
+  const { student } = await studentWithBank(server, [coffee()]);
+  const longNote = 'a'.repeat(MAX_NOTE_LENGTH);
+  const { id, duplicate_of } = await student.buy({ note: longNote });
+  await student.patch(`/transactions/${duplicate_of}`, { note: 'Oat milk' });
+  assert.equal((await student.post(`/transactions/${id}/merge`)).note, `${longNote}\nOat milk`);
 });

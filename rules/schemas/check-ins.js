@@ -12,7 +12,8 @@ const checkInFields = {
 export const newCheckIn = record({
   ...checkInFields,
   date: day(),
-  note: checkInFields.note.default(null),
+  // No default: a second POST for the same date must not overwrite the stored note.
+  note: checkInFields.note.optional(),
   completed: checkInFields.completed.default(true),
 });
 

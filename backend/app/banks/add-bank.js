@@ -36,20 +36,44 @@ async function insert({ clock }, { trx, student }, fields) {
   return (await trx('bank_items').insert(row, 'id'))[0].id;
 }
 
-export async function addBank(context, link, { public_token, institution, accounts: linked }) {
+const readLinkMetadata = ({ institution, accounts }) => ({
+  institutionId: institution?.institution_id ?? null,
+  institutionName: institution?.name,
+  accounts: (accounts ?? []).map((account) => toAccount({ ...account, account_id: account.id })),
+});
+
+/**
+ * Every field of Link's metadata is optional. When `metadata` is insufficient for the duplicate
+ * check, reads it from /accounts/get. A failure there is ignored so that the Item is still stored.
+ */
+async function completeMetadata(plaid, accessToken, metadata) {
+  const { institutionId, institutionName, accounts } = metadata;
+  const hasMasks = accounts.length > 0 && accounts.every((account) => account.mask);
+  if (institutionId && institutionName && hasMasks) return metadata;
+
+  const response = await plaid.getAccounts(accessToken).catch(() => null);
+  return {
+    institutionId: institutionId ?? response?.item?.institution_id ?? null,
+    institutionName: institutionName ?? response?.item?.institution_name,
+    accounts: response?.accounts.map(toAccount) ?? accounts,
+  };
+}
+
+export async function addBank(context, link, addedItem) {
   const { db, gateways } = context;
-  const institutionId = institution?.institution_id ?? null;
-  const accounts = (linked ?? []).map((each) => toAccount({ ...each, account_id: each.id }));
-  const findRepeated = (from) => repeatedAccounts(from, link.user_id, institutionId, accounts);
+  const findRepeatedAccounts = (connection, { institutionId, accounts }) =>
+    repeatedAccounts(connection, link.user_id, institutionId, accounts);
 
   // Checked first, because Plaid bills for an Item from the moment that its token is exchanged.
-  if (await refusedAsDuplicate(db, link, await findRepeated(db))) return;
+  const linkMetadata = readLinkMetadata(addedItem);
+  if (await refusedAsDuplicate(db, link, await findRepeatedAccounts(db, linkMetadata))) return;
 
-  const { access_token, item_id } = await gateways.plaid.exchange(public_token);
+  const { access_token, item_id } = await gateways.plaid.exchange(addedItem.public_token);
+  const metadata = await completeMetadata(gateways.plaid, access_token, linkMetadata);
   const fields = {
     external_id: item_id,
-    institution_id: institutionId,
-    institution_name: institution?.name ?? 'Your bank',
+    institution_id: metadata.institutionId,
+    institution_name: metadata.institutionName ?? 'Your bank',
     sealed_token: await seal(context, access_token),
     sync_cursor: null,
     status: 'active',
@@ -61,7 +85,7 @@ export async function addBank(context, link, { public_token, institution, accoun
   try {
     stored = await write(context, link.user_id, async (scope) => {
       const { trx } = scope;
-      const repeated = await findRepeated(trx);
+      const repeated = await findRepeatedAccounts(trx, metadata);
       if (await refusedAsDuplicate(trx, link, repeated)) return false;
 
       const bankId = await (repeated.length > 0
@@ -70,7 +94,7 @@ export async function addBank(context, link, { public_token, institution, accoun
       await storeAccounts(
         trx,
         bankId,
-        accounts.filter((account) => account.external_id),
+        metadata.accounts.filter((account) => account.external_id),
       );
       await settleAs(trx, link, 'linked', bankId);
       await scheduleImport(trx, { studentId: link.user_id, bankId });

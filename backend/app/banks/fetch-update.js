@@ -52,6 +52,11 @@ async function lastReachedBank(plaid, accessToken) {
   return item?.status.transactions.last_successful_update;
 }
 
+/** When Plaid reports no update status, an empty `cursor` means that it has no data yet. */
+const isImporting = (updateStatus, cursor) =>
+  STILL_IMPORTING.includes(updateStatus) ||
+  (!cursor && updateStatus !== 'HISTORICAL_UPDATE_COMPLETE');
+
 export async function fetchUpdate(plaid, accessToken, cursor) {
   const [pages, reachedAt] = await Promise.all([
     readPages(plaid, accessToken, cursor),
@@ -69,12 +74,13 @@ export async function fetchUpdate(plaid, accessToken, cursor) {
   note(unlisted().map((row) => ({ account_id: row.external_account_id, name: 'Closed account' })));
 
   const { next_cursor, transactions_update_status } = pages.at(-1);
+  // An empty next_cursor must not overwrite a stored cursor.
+  const nextCursor = next_cursor || cursor;
   return {
     ...changes,
     accounts: [...accounts.values()],
-    // Plaid sends an empty cursor until it has something.
-    cursor: next_cursor || cursor,
-    importing: STILL_IMPORTING.includes(transactions_update_status),
+    cursor: nextCursor,
+    importing: isImporting(transactions_update_status, nextCursor),
     reachedAt,
   };
 }

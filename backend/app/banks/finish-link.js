@@ -1,19 +1,35 @@
-/** Learns from Plaid how a Link session ended. The phone's poll and the webhook both come here. */
+/** Reads a Link session's result from Plaid. Called by the phone's poll and by the webhook job. */
+import { setTimeout } from 'node:timers/promises';
 import { ServiceError } from '../../lib/service-error.js';
 import { write } from '../core/write.js';
 import { addBank } from './add-bank.js';
 import { syncBank } from './sync.js';
 
-const wasExited = (session) => Boolean(session.exit ?? session.on_exit);
+const LEASE_POLL_INTERVAL_MS = 100;
+const EXPIRED_TOKEN_CODES = ['INVALID_LINK_TOKEN', 'INVALID_PUBLIC_TOKEN'];
 
-/** Runs `work` unless another request is on it. The claim lapses, in case that server has died. */
-async function onlyOnce({ db, clock, settings }, link, work) {
+const listAddedItems = (session) => session.results?.item_add_results ?? [];
+const isExited = (session) => Boolean(session.exit ?? session.on_exit);
+
+// `finished_at` is optional in Plaid's schema, and update mode may report no added Item.
+const isSuccessful = (session) =>
+  listAddedItems(session).length > 0 || (Boolean(session.finished_at) && !isExited(session));
+
+/**
+ * Runs `work` under a lease on `link`, which expires in case its holder crashes. If another request
+ * holds the lease, waits up to SERVICE_TIMEOUT_MS for its release instead.
+ */
+async function runWithLease({ db, clock, settings }, link, work) {
   const now = clock.now();
-  const unsettled = () => db('bank_links').where({ id: link.id, outcome: null });
-  const claimed = await unsettled()
-    .where((free) => free.whereNull('claimed_until').orWhere('claimed_until', '<', now))
-    .update({ claimed_until: new Date(+now + 2 * settings.SERVICE_TIMEOUT_MS) });
-  if (claimed) await work().finally(() => unsettled().update({ claimed_until: null }));
+  const queryOpenLink = () => db('bank_links').where({ id: link.id, outcome: null });
+  const acquired = await queryOpenLink()
+    .where((query) => query.whereNull('claimed_until').orWhere('claimed_until', '<', now))
+    .update({ claimed_until: new Date(+now + 3 * settings.SERVICE_TIMEOUT_MS) });
+  if (acquired) return work().finally(() => queryOpenLink().update({ claimed_until: null }));
+
+  const deadline = Date.now() + settings.SERVICE_TIMEOUT_MS;
+  const isLeased = () => queryOpenLink().whereNotNull('claimed_until').first('id');
+  while (Date.now() < deadline && (await isLeased())) await setTimeout(LEASE_POLL_INTERVAL_MS);
 }
 
 const markRepaired = (context, link) =>
@@ -22,32 +38,37 @@ const markRepaired = (context, link) =>
     await trx('bank_links').where({ id: link.id }).update({ outcome: 'repaired' });
   });
 
-/** Stores the link's outcome if it has one. One link has a session for each time it was opened. */
-async function settle(context, link) {
+/** Stores the outcome of `link` if a session succeeded. Plaid lists one session per opening. */
+async function storeOutcome(context, link) {
   const sessions = (await context.gateways.plaid.getLink(link.link_token)).link_sessions ?? [];
-  const [added] = sessions.flatMap((session) => session.results?.item_add_results ?? []);
+  const [addedItem] = sessions.flatMap(listAddedItems);
 
   if (link.bank_item_id) {
-    const signedIn = sessions.some((session) => session.finished_at && !wasExited(session));
-    if (signedIn) await markRepaired(context, link);
-  } else if (added) {
-    await onlyOnce(context, link, () => addBank(context, link, added));
+    if (sessions.some(isSuccessful)) await markRepaired(context, link);
+  } else if (addedItem) {
+    await runWithLease(context, link, () => addBank(context, link, addedItem));
   }
-  return sessions.length > 0 && sessions.every(wasExited) ? 'exited' : 'open';
+  return sessions.length > 0 && sessions.every(isExited) ? 'exited' : 'open';
+}
+
+function handleExpiredToken(error) {
+  if (!EXPIRED_TOKEN_CODES.includes(error.code)) throw error;
+  return 'expired';
 }
 
 /**
- * Resolves to `{state, bankId}`, or to undefined for no such link. The state is "open", "exited",
- * "duplicate", or, after a sync, "linked" or "repaired".
+ * Resolves to `{state, bankId}`, or to undefined for an unknown `linkId`. The state is "open",
+ * "exited", "expired", "duplicate", or, after a sync, "linked" or "repaired".
  */
 export async function finishLink(context, { studentId, linkId }) {
-  const read = () => context.db('bank_links').where({ id: linkId, user_id: studentId }).first();
-  const before = await read();
-  const unfinished = before && !before.outcome && (await settle(context, before));
+  const readLink = () => context.db('bank_links').where({ id: linkId, user_id: studentId }).first();
+  const before = await readLink();
+  const sessionState =
+    before && !before.outcome && (await storeOutcome(context, before).catch(handleExpiredToken));
 
-  const link = await read();
+  const link = await readLink();
   if (!link) return undefined;
-  if (!link.outcome) return { state: unfinished };
+  if (!link.outcome) return { state: sessionState };
 
   const bankId = link.bank_item_id;
   if (link.outcome !== 'duplicate') {

@@ -1,11 +1,14 @@
 /** What Plaid's errors say about a bank. Any other, such as an outage, leaves it as it was. */
 import { write } from '../core/write.js';
 
-const NEEDS_REAUTH = { status: 'needs_reauth' };
+// Clears login_ends_soon too, since a login repaired outside the app never passes through Link.
+const NEEDS_REAUTH = { status: 'needs_reauth', login_ends_soon: false };
 
 /** Changes to a bank, by error code or webhook code. */
 export const ITEM_EVENTS = new Map([
   ['ITEM_LOGIN_REQUIRED', NEEDS_REAUTH],
+  ['ITEM_LOCKED', NEEDS_REAUTH],
+  ['USER_SETUP_REQUIRED', NEEDS_REAUTH],
   ['ACCESS_NOT_GRANTED', NEEDS_REAUTH],
   ['USER_PERMISSION_REVOKED', NEEDS_REAUTH],
   ['PENDING_DISCONNECT', { login_ends_soon: true }],

@@ -38,12 +38,13 @@ export function toBankRow(transaction) {
   };
 }
 
-export function toAccount({ account_id, name, mask, type, subtype, balances = {} }) {
+export function toAccount({ account_id, name, mask, type, subtype, balances }) {
   // A balance in another currency is left out, so that nothing can add it up as dollars.
-  const balance = currencyOf(balances) === 'USD' ? (balances.current ?? balances.available) : null;
+  const hasDollarBalance = balances && currencyOf(balances) === 'USD';
+  const balance = hasDollarBalance ? (balances.current ?? balances.available) : null;
   return {
     external_id: account_id,
-    name: name ?? 'Account',
+    name: tidyDescriptor(name ?? '') || 'Account',
     mask: mask ?? null,
     type: type ?? 'other',
     subtype: subtype ?? null,

@@ -15,6 +15,9 @@ async function answerLink(context, { student, body }) {
   const link = await finishLink(context, { studentId: student.id, linkId: body.link_id });
   if (!link) throw notFound('link');
   const { state, bankId } = link;
+  if (state === 'expired') {
+    throw conflict('link_expired', 'That bank sign-in has expired. Please start again.');
+  }
   if (!bankId) return (response) => response.status(202).json({ state });
 
   const bank = await getBank(context.db, { studentId: student.id, bankId });

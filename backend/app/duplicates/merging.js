@@ -3,7 +3,6 @@
  * bank row goes, the entry takes it all back. Receipt images and splits follow `merged_into` by a
  * trigger, so it must be cleared before the bank row is deleted.
  */
-import { MAX_NOTE_LENGTH } from '@quarterjar/rules/schemas/transactions';
 import { isAnyOf } from '../core/database.js';
 
 async function handOver(context, trx, from, to, note) {
@@ -28,7 +27,7 @@ const readRow = (trx, id) => trx('transactions').where({ id }).first();
 export async function merge(context, { trx }, entry, bankRowId) {
   const bankRow = await readRow(trx, bankRowId);
   const notes = new Set([entry.note, bankRow.note].filter(Boolean));
-  await handOver(context, trx, entry, bankRow, [...notes].join('\n').slice(0, MAX_NOTE_LENGTH));
+  await handOver(context, trx, entry, bankRow, [...notes].join('\n'));
   // The runway goes by when a purchase was first recorded.
   if (entry.created_at < bankRow.created_at) {
     await trx('transactions').where({ id: bankRowId }).update({ created_at: entry.created_at });

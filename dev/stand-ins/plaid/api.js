@@ -37,10 +37,12 @@ export function apiRoutes({ links, webhooks, credentials }) {
       body.access_token ? onItem(() => createLink(body))(body, path) : createLink(body),
     '/link/token/get': ({ link_token }) => {
       const { expiration, session } = links.byToken(link_token);
-      return { link_token, expiration, ...(session.finished_at && { link_sessions: [session] }) };
+      const hasEnded = session.results ?? session.exit;
+      return { link_token, expiration, ...(hasEnded && { link_sessions: [session] }) };
     },
-    '/item/public_token/exchange': ({ public_token }) => {
+    '/item/public_token/exchange': async ({ public_token }, path) => {
       const item = links.exchange(public_token);
+      await item.login.intercept?.(path, { public_token });
       return { access_token: item.accessToken, item_id: item.id };
     },
     '/item/get': onItem((item) => ({
