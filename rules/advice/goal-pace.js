@@ -22,6 +22,7 @@ function underway(goal, { weeklyCents }, progress, book, today) {
 
   if (goal.saved_cents >= dueCents) {
     return {
+      stakeCents: weeklyCents,
       title: dueCents ? say`${name} is on track for ${by}` : say`${name} needs ${weekly} a week`,
       body: say`${progress}. ${plan}`,
     };
@@ -29,7 +30,7 @@ function underway(goal, { weeklyCents }, progress, book, today) {
   const gap = figure(`${name}, behind an even pace`, dueCents - goal.saved_cents);
   const [habit] = habitFindings(book, today).sort((a, b) => b.stakeCents - a.stakeCents);
   return {
-    stakeCents: dueCents - goal.saved_cents,
+    stakeCents: Math.max(weeklyCents, dueCents - goal.saved_cents),
     title: say`${name} is ${gap} behind`,
     body: join([
       say`${progress}, ${gap} behind an even pace.`,

@@ -1,9 +1,9 @@
 /** Money that slips away unnoticed: bank fees, and weekends that cost far more than weekdays. */
-import { daysEnding, describeRange, eachDay, formatDay, weekdayOf, weekOf } from '../days.js';
+import { daysEnding, describeRange, eachDay, formatDay, weekOf } from '../days.js';
 import { spendingRows, totalSpent } from '../spending.js';
 import { knownDays } from './past.js';
 import { figure, say } from './statements.js';
-import { isBankFee, isPurchase, isWant, mainCategory } from './subjects.js';
+import { isBankFee, isPurchase, isWant, isWeekend, mainCategory } from './subjects.js';
 
 const FEE_DAYS = 60;
 const WEEKEND_DAYS = 28;
@@ -27,8 +27,6 @@ export function feeFindings(book, today) {
     },
   ];
 }
-
-const isWeekend = (day) => weekdayOf(day) >= 6;
 
 export function weekendFindings(book, today) {
   const period = knownDays(book, today, WEEKEND_DAYS);

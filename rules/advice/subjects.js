@@ -1,5 +1,6 @@
 /** What advice may suggest spending less on, and which merchants it may name. */
 import { isSpendingCategory } from '../categories.js';
+import { weekdayOf } from '../days.js';
 import { groupBy } from '../lists.js';
 import { paymentAppIn } from '../peer-payments.js';
 import { spendingRows, spentBy, totalSpent } from '../spending.js';
@@ -13,6 +14,8 @@ export const WANTS = ['food', 'drink', 'entertainment', 'shopping'];
 export const isWant = ({ category }) => WANTS.includes(category);
 
 export const isPurchase = (row) => row.spent_cents > 0;
+
+export const isWeekend = (day) => weekdayOf(day) >= 6;
 
 const named = (pattern, categories) => (row) =>
   categories.includes(row.category) && pattern.test(foldText(row.merchant));

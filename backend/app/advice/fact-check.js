@@ -1,5 +1,5 @@
 /** Holds a model's words to the statement that it was given. */
-import { inDigits, numbersIn } from './numbers.js';
+import { convertNumberWords, numbersIn } from './numbers.js';
 
 const MAX_REPLY_LENGTH = 2000;
 
@@ -43,5 +43,5 @@ export function supportedBy(source) {
 
   return (sentence) =>
     ![JUNK, VAGUE_AMOUNT, CUTS_A_NEED, SCOLDS].some((pattern) => pattern.test(sentence)) &&
-    numbersIn(inDigits(sentence)).every(isKnown);
+    numbersIn(convertNumberWords(sentence)).every(isKnown);
 }

@@ -10,9 +10,16 @@ const NUMBER = new RegExp(
   'giu',
 );
 
+/** A prefilter: `nlp` costs milliseconds per sentence, and most sentences have no number word. */
+const NUMBER_WORD =
+  /\b(?:zero|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|hundred|thousand|cents?|\w+(?:teen|ty|illion))\b/i;
+
 /** "Eighty-four dollars and twenty cents" becomes "$84.20". */
-export function inDigits(text) {
-  const parsed = nlp(text.normalize('NFKC'));
+export function convertNumberWords(text) {
+  const plain = text.normalize('NFKC');
+  if (!NUMBER_WORD.test(plain)) return plain;
+
+  const parsed = nlp(plain);
   parsed.numbers().if('#TextValue').toNumber();
   return parsed
     .text()

@@ -2,7 +2,7 @@
 import { ServiceError } from '../../lib/service-error.js';
 import { loggable } from '../core/errors.js';
 import { sentencesOf, supportedBy } from './fact-check.js';
-import { amountsIn, inDigits } from './numbers.js';
+import { amountsIn, convertNumberWords } from './numbers.js';
 import { withoutSecrets } from './privacy.js';
 
 const PATIENCE_MS = 10_000;
@@ -41,7 +41,7 @@ function isFaithful(sentences, body) {
     growth <= 2 &&
     sentences.every(supportedBy(body)) &&
     SENSES.every((sense) => sense.test(body.text) || !sense.test(text)) &&
-    String(amountsIn(inDigits(text))) === String(amountsIn(body.text))
+    String(amountsIn(convertNumberWords(text))) === String(amountsIn(body.text))
   );
 }
 

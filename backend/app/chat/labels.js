@@ -1,7 +1,7 @@
 /** A true figure can be put to the wrong use, so a reply carries the label of each one in it. */
 import { foldText } from '@quarterjar/rules/text';
 import { sentencesOf } from '../advice/fact-check.js';
-import { amountsIn, inDigits } from '../advice/numbers.js';
+import { amountsIn, convertNumberWords } from '../advice/numbers.js';
 
 const wordsOf = (text) => foldText(text).split(' ');
 
@@ -16,7 +16,7 @@ function likeliest(figures, sentence) {
 /** `sources` are statements, and an earlier one’s figures win over a later one’s. */
 export function figuresIn(text, sources) {
   const figures = sentencesOf(text).flatMap((sentence) =>
-    amountsIn(inDigits(sentence)).flatMap((amount) => {
+    amountsIn(convertNumberWords(sentence)).flatMap((amount) => {
       const equal = sources
         .map((source) => source.figures.filter(({ cents }) => Math.abs(cents) === amount))
         .find((found) => found.length > 0);

@@ -1,5 +1,12 @@
 /** The stretch of time that a question names. */
-import { addDays, addMonths, daysEnding, formatDay, weekOf } from '@quarterjar/rules/days';
+import {
+  addDays,
+  addMonths,
+  daysEnding,
+  formatDay,
+  isWithin,
+  weekOf,
+} from '@quarterjar/rules/days';
 
 const UNIT_DAYS = { day: 1, week: 7, month: 30, year: 365 };
 const LONGEST_DAYS = 3650;
@@ -7,8 +14,10 @@ const LONGEST_DAYS = 3650;
 const SINGLE_DAYS =
   /\b(?:today|tonight|yesterday|last night|this morning|(?:this|last) weekend|(?:mon|tues|wednes|thurs|fri|satur|sun)day)\b/;
 
-const MONTH =
+export const MONTH =
   /\b(?<name>jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|(?<=(?:in|for|of|about|since|during|last) )may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)\b(?: (?<year>20\d\d)\b| (?<day>\d\d?)(?:st|nd|rd|th)?\b)?/;
+
+export const filterByPeriod = (rows, period) => rows.filter((row) => isWithin(row.date, period));
 
 export function monthOf(day) {
   const from = `${day.slice(0, 8)}01`;
@@ -45,7 +54,7 @@ function namedMonth(words, today) {
 }
 
 /** `{name, when, from, to}`, `{tooShort}`, or undefined when the folded `words` name no period. */
-export function periodIn(words, today) {
+export function parsePeriod(words, today) {
   const [, count = 1, unit] =
     /\b(?:the last|past|last(?= \d)) (?:(\d+) )?(day|week|month|year)s?\b/.exec(words) ?? [];
   if (unit) {
@@ -61,5 +70,8 @@ export function periodIn(words, today) {
   if (/\b(?:last|previous) weeks?\b/.test(words)) return week('last week', addDays(today, -7));
   if (/\bthis months?\b/.test(words)) return monthOf(today);
   if (/\b(?:last|previous) months?\b/.test(words)) return lastMonth(today);
+  if (/\b(?:this|last) (?:year|term|quarter|semester)\b|\bever\b/.test(words)) {
+    return lastDays(today, LONGEST_DAYS);
+  }
   return SINGLE_DAYS.test(words) ? TOO_SHORT : namedMonth(words, today);
 }

@@ -1,7 +1,7 @@
 /** Has the model answer a question, and lets through only what the facts support. */
 import { join } from '@quarterjar/rules/advice/statements';
 import { sentencesOf, supportedBy } from '../advice/fact-check.js';
-import { amountsIn, inDigits, quoted } from '../advice/numbers.js';
+import { amountsIn, convertNumberWords, quoted } from '../advice/numbers.js';
 import { workOut } from './answers.js';
 import { distinct, figuresIn } from './labels.js';
 import { isEcho, promptFor } from './prompt.js';
@@ -21,7 +21,7 @@ function agrees(text, answer) {
   if (!text || !answer) return Boolean(text);
   if (answer.verdict && !VERDICTS[answer.verdict].test(text)) return false;
 
-  const amounts = amountsIn(inDigits(text));
+  const amounts = amountsIn(convertNumberWords(text));
   if ('keyCents' in answer) return amounts[0] === answer.keyCents;
   return amounts.length === 0 || answer.figures.some(({ cents }) => amounts.includes(cents));
 }
@@ -50,7 +50,7 @@ async function askModel({ gateways, settings }, turn, facts) {
 export async function writeReply(context, turn) {
   const { summary, finding, thread, text } = turn;
   const asked = [...thread.filter(({ role }) => role === 'user'), { text }].map((question) =>
-    inDigits(question.text),
+    convertNumberWords(question.text),
   );
   // Earlier questions are answered afresh, so that a follow-up can't repeat a figure gone stale.
   const [answer, ...earlier] = readQuestions(asked, summary)

@@ -10,13 +10,13 @@ import { figure, join, say } from '@quarterjar/rules/advice/statements';
 import { isPurchase, regularMerchants } from '@quarterjar/rules/advice/subjects';
 import { isSubscription } from '@quarterjar/rules/advice/term-money';
 import { billFigures } from '@quarterjar/rules/bills/figures';
-import { describeRange, eachDay, formatDay, isWithin, weekdayOf } from '@quarterjar/rules/days';
+import { describeRange, eachDay, formatDay, weekdayOf } from '@quarterjar/rules/days';
 import { groupBy } from '@quarterjar/rules/lists';
 import { spendingRows, spentBy, totalSpent } from '@quarterjar/rules/spending';
 import { capitalize, countOf } from '@quarterjar/rules/text';
 import { weekFigures } from '@quarterjar/rules/week';
 import { quoted } from '../advice/numbers.js';
-import { lastDays, lastMonth, monthOf, thisWeek } from './periods.js';
+import { lastDays, lastMonth, monthOf, filterByPeriod, thisWeek } from './periods.js';
 
 const MAX_MERCHANTS = 10;
 const MAX_GOALS = 10;
@@ -25,8 +25,6 @@ const MAX_BILLS = 8;
 const labelled = (one) => say`${one.figures[0].label}: ${one}`;
 
 const line = (label, cents) => labelled(figure(label, cents));
-
-const within = (rows, period) => rows.filter((row) => isWithin(row.date, period));
 
 function pace(book, today) {
   const week = weekFigures(book, today);
@@ -44,8 +42,8 @@ function pace(book, today) {
 const byCategory = (rows, today) =>
   [thisWeek(today), monthOf(today), lastMonth(today), lastDays(today, ADVICE_DAYS)].flatMap(
     (period) => [
-      line(`All spending, ${period.name}`, totalSpent(within(rows, period))),
-      ...[...spentBy(within(rows, period), 'category')]
+      line(`All spending, ${period.name}`, totalSpent(filterByPeriod(rows, period))),
+      ...[...spentBy(filterByPeriod(rows, period), 'category')]
         .sort(([, a], [, b]) => b - a)
         .map(([category, cents]) => line(`${capitalize(category)}, ${period.name}`, cents)),
     ],
@@ -87,7 +85,7 @@ export function summarize(book, today) {
     'This week': pace(book, today),
     'By category': byCategory(rows, today),
     'By week': finishedWeeks(book, today, 12).map((week) =>
-      line(`Week of ${describeRange(week)}`, totalSpent(within(rows, week))),
+      line(`Week of ${describeRange(week)}`, totalSpent(filterByPeriod(rows, week))),
     ),
     'By weekday': byWeekday(rows, today),
     'Frequent merchants': merchants

@@ -1,13 +1,14 @@
 /** Answers "How much went on coffee last month?" and "What do I spend the most on?". */
-import { ADVICE_DAYS } from '@quarterjar/rules/advice/past';
+import { ADVICE_DAYS, knownDays, TOO_LITTLE_DATA, weeksIn } from '@quarterjar/rules/advice/past';
 import { figure, join, say } from '@quarterjar/rules/advice/statements';
-import { addDays, formatDay, isWithin } from '@quarterjar/rules/days';
+import { addDays, formatDay } from '@quarterjar/rules/days';
 import { spentBy, totalSpent } from '@quarterjar/rules/spending';
 import { capitalize } from '@quarterjar/rules/text';
-import { lastDays, thisWeek } from './periods.js';
+import { lastDays, filterByPeriod, thisWeek } from './periods.js';
+import { ALL_SPENDING } from './subjects.js';
 
 const DEFAULT_DAYS = 30;
-const EVERYTHING = { name: 'All spending', matches: () => true };
+const NO_SUCH_TOTAL = say`I only see totals for categories and the places you go often. Search Activity for anything else.`;
 
 /** The nearest period that the summary covers, with a `caveat` when it isn't the one asked for. */
 function coveredPeriod({ range, today }, asked = lastDays(today, DEFAULT_DAYS)) {
@@ -22,25 +23,33 @@ function coveredPeriod({ range, today }, asked = lastDays(today, DEFAULT_DAYS)) 
   return { name, when: `from ${name}`, from: range.from, to: asked.to, caveat };
 }
 
-export function answerSpent(summary, question) {
-  const { name, word, matches, unknown } = question.subject ?? EVERYTHING;
-  if (unknown) {
-    return say`I only see totals for categories and the places you go often. Search Activity for anything else.`;
-  }
-  const period = coveredPeriod(summary, question.period);
-  const cents = totalSpent(
-    summary.rows.filter((row) => isWithin(row.date, period) && matches(row)),
+function answerWeeklyAverage({ book, today, rows }, { name, matches }, opening) {
+  const known = knownDays(book, today, ADVICE_DAYS);
+  if (!known) return say`${TOO_LITTLE_DATA}`;
+  const since = `since ${formatDay(known.from)}`;
+  const cents = Math.round(
+    totalSpent(filterByPeriod(rows, known).filter(matches)) / weeksIn(known),
   );
+  const average = figure(`${name}, average week ${since}`, cents);
+  return { ...say`${opening} averaged ${average} a week ${since}.`, keyCents: Math.abs(cents) };
+}
+
+export function answerSpent(summary, { subject = ALL_SPENDING, ...question }) {
+  if (subject.unknown) return NO_SUCH_TOTAL;
+  const { name, word, matches } = subject;
+  const opening = word ? `${name}, which includes ${word},` : name;
+  if (question.perWeek && !question.period) return answerWeeklyAverage(summary, subject, opening);
+
+  const period = coveredPeriod(summary, question.period);
+  const cents = totalSpent(filterByPeriod(summary.rows, period).filter(matches));
   const total = figure(`${name}, ${period.name}`, cents);
-  const answer = say`${name}${word && `, which includes ${word},`} came to ${total} ${period.when}${
-    cents < 0 && ', after refunds'
-  }.`;
+  const answer = say`${opening} came to ${total} ${period.when}${cents < 0 && ', after refunds'}.`;
   return { ...join([period.caveat, answer]), keyCents: Math.abs(cents) };
 }
 
 export function answerBiggest(summary, question) {
   const period = coveredPeriod(summary, question.period);
-  const rows = summary.rows.filter((row) => isWithin(row.date, period));
+  const rows = filterByPeriod(summary.rows, period);
   const top = [...spentBy(rows, 'category')]
     .filter(([, cents]) => cents > 0)
     .sort(([, a], [, b]) => b - a)
