@@ -31,7 +31,8 @@ export function useVoiceCapture(onDraft) {
   const recorder = useAudioRecorder(RECORDING_OPTIONS);
   const [progress, setProgress] = useState(null);
   const [hint, setHint] = useState(null);
-  const take = useRef(null);
+  const stopController = useRef(null);
+  const uploadedUri = useRef(null);
 
   function showHint(name) {
     setHint(HINTS[name]);
@@ -42,35 +43,41 @@ export function useVoiceCapture(onDraft) {
     draft.transcript ? onDraft(draft) : showHint('silence'),
   );
 
-  // A recording lasts only as long as Try again could need it.
-  const { uri } = capture;
-  useEffect(() => (uri ? () => discardFile(uri) : undefined), [uri]);
-
   useEffect(
     () => () => {
-      take.current?.abort();
-      take.current = null;
+      stopController.current?.abort();
+      stopController.current = null;
+      if (uploadedUri.current) discardFile(uploadedUri.current);
     },
     [],
   );
 
+  /** The file at `uri` is kept for a retry, and deleted on the next upload or on unmount. */
+  function uploadRecording(uri) {
+    if (uploadedUri.current) discardFile(uploadedUri.current);
+    uploadedUri.current = uri;
+    capture.read(uri);
+  }
+
   async function start() {
-    if (take.current) return;
-    take.current = new AbortController();
+    if (stopController.current) return;
+    stopController.current = new AbortController();
     Haptics.impactAsync();
     setHint(null);
     setProgress({ ms: 0, levels: [] });
 
-    const recording = await record(recorder, take.current.signal, setProgress).catch(() => null);
-    const screenClosed = !take.current;
-    take.current = null;
+    const recording = await record(recorder, stopController.current.signal, setProgress).catch(
+      () => null,
+    );
+    const screenClosed = !stopController.current;
+    stopController.current = null;
     setProgress(null);
 
     const fault = recording ? faultOf(recording) : 'busy';
-    if (!fault && !screenClosed) return capture.read(recording.uri);
+    if (!fault && !screenClosed) return uploadRecording(recording.uri);
     if (recording) discardFile(recording.uri);
     if (!screenClosed) showHint(fault);
   }
 
-  return { granted, progress, hint, capture, start, stop: () => take.current?.abort() };
+  return { granted, progress, hint, capture, start, stop: () => stopController.current?.abort() };
 }
