@@ -2,11 +2,11 @@
 import { join } from '@quarterjar/rules/advice/statements';
 import { sentencesOf, supportedBy } from '../advice/fact-check.js';
 import { amountsIn, convertNumberWords, quoted } from '../advice/numbers.js';
-import { workOut } from './answers.js';
+import { answerStatus } from './allowance.js';
+import { computeAnswer } from './answers.js';
 import { distinct, figuresIn } from './labels.js';
 import { isEcho, promptFor } from './prompt.js';
-import { readQuestions } from './questions.js';
-import { answerLeft } from './room.js';
+import { containsPhrase, parseQuestions } from './questions.js';
 
 const MAX_SENTENCES = 6;
 const NO_ANSWER = 'I couldn’t answer that from your figures.';
@@ -16,12 +16,15 @@ const VERDICTS = {
   no: /^(?:no(?=[,.!])|not)\b(?!.*\bcan afford)/i,
 };
 
-/** Whether a reply still gives the answer that code worked out, if there is one. */
-function agrees(text, answer) {
+/** Whether the model's `text` preserves the computed `answer`, if there is one. */
+function matchesAnswer(text, answer) {
   if (!text || !answer) return Boolean(text);
   if (answer.verdict && !VERDICTS[answer.verdict].test(text)) return false;
 
-  const amounts = amountsIn(convertNumberWords(text));
+  const normalized = convertNumberWords(text);
+  if (answer.keyword && !containsPhrase(normalized, answer.keyword)) return false;
+
+  const amounts = amountsIn(normalized);
   if ('keyCents' in answer) return amounts[0] === answer.keyCents;
   return amounts.length === 0 || answer.figures.some(({ cents }) => amounts.includes(cents));
 }
@@ -37,7 +40,7 @@ async function askModel({ gateways, settings }, turn, facts) {
     const said = sentencesOf(await gateways.language.complete(request)).slice(0, MAX_SENTENCES);
     const kept = said.filter((sentence) => isSupported(sentence) && !isEcho(sentence));
     const text = kept.join(' ');
-    return agrees(text, turn.answer) ? { text, isWhole: kept.length === said.length } : {};
+    return matchesAnswer(text, turn.answer) ? { text, isWhole: kept.length === said.length } : {};
   }
 
   const first = await attempt(false);
@@ -53,8 +56,8 @@ export async function writeReply(context, turn) {
     convertNumberWords(question.text),
   );
   // Earlier questions are answered afresh, so that a follow-up can't repeat a figure gone stale.
-  const [answer, ...earlier] = readQuestions(asked, summary)
-    .map((question) => workOut(summary, question))
+  const [answer, ...earlier] = parseQuestions(asked, summary)
+    .map((question) => computeAnswer(summary, question))
     .reverse();
 
   const ownWords = asked.map((question) => quoted('From your message', question));
@@ -65,6 +68,6 @@ export async function writeReply(context, turn) {
   const worded = await askModel(context, { ...turn, answer }, join(sources));
   if (worded) return { text: worded, figures: figuresIn(worded, sources) };
 
-  const plain = answer ?? join([NO_ANSWER, finding?.body ?? answerLeft(summary, {})]);
+  const plain = answer ?? join([NO_ANSWER, finding?.body ?? answerStatus(summary)]);
   return { text: plain.text, figures: distinct(plain.figures) };
 }

@@ -10,14 +10,15 @@ import { figure, join, say } from '@quarterjar/rules/advice/statements';
 import { isPurchase, regularMerchants } from '@quarterjar/rules/advice/subjects';
 import { isSubscription } from '@quarterjar/rules/advice/term-money';
 import { billFigures } from '@quarterjar/rules/bills/figures';
-import { describeRange, eachDay, formatDay, weekdayOf } from '@quarterjar/rules/days';
+import { addMonths, describeRange, eachDay, formatDay, weekdayOf } from '@quarterjar/rules/days';
 import { groupBy } from '@quarterjar/rules/lists';
 import { spendingRows, spentBy, totalSpent } from '@quarterjar/rules/spending';
 import { capitalize, countOf } from '@quarterjar/rules/text';
 import { weekFigures } from '@quarterjar/rules/week';
 import { quoted } from '../advice/numbers.js';
-import { lastDays, lastMonth, monthOf, filterByPeriod, thisWeek } from './periods.js';
+import { filterByPeriod, getMonth, getRecentDays, getWeek } from './periods.js';
 
+export const MAX_WEEKS = 12;
 const MAX_MERCHANTS = 10;
 const MAX_GOALS = 10;
 const MAX_BILLS = 8;
@@ -39,19 +40,22 @@ function pace(book, today) {
   ];
 }
 
-const byCategory = (rows, today) =>
-  [thisWeek(today), monthOf(today), lastMonth(today), lastDays(today, ADVICE_DAYS)].flatMap(
-    (period) => [
-      line(`All spending, ${period.name}`, totalSpent(filterByPeriod(rows, period))),
-      ...[...spentBy(filterByPeriod(rows, period), 'category')]
-        .sort(([, a], [, b]) => b - a)
-        .map(([category, cents]) => line(`${capitalize(category)}, ${period.name}`, cents)),
-    ],
-  );
+const summarizeCategories = (rows, today) =>
+  [
+    getWeek(today),
+    getMonth(today),
+    getMonth(addMonths(today, -1)),
+    getRecentDays(today, ADVICE_DAYS),
+  ].flatMap((period) => [
+    line(`All spending, ${period.name}`, totalSpent(filterByPeriod(rows, period))),
+    ...[...spentBy(filterByPeriod(rows, period), 'category')]
+      .sort(([, a], [, b]) => b - a)
+      .map(([category, cents]) => line(`${capitalize(category)}, ${period.name}`, cents)),
+  ]);
 
-function byWeekday(rows, today) {
+function summarizeWeekdays(rows, today) {
   const groups = groupBy(rows, (row) => weekdayOf(row.date));
-  return eachDay(thisWeek(today)).map((day) =>
+  return eachDay(getWeek(today)).map((day) =>
     line(
       `${formatDay(day, 'EEEE')}s, last ${ADVICE_DAYS} days`,
       totalSpent(groups.get(weekdayOf(day)) ?? []),
@@ -76,18 +80,18 @@ function bills(book, today) {
 
 /** `sections` are for the model. The rest is for working out answers on the server. */
 export function summarize(book, today) {
-  const range = lastDays(today, ADVICE_DAYS);
+  const range = getRecentDays(today, ADVICE_DAYS);
   const rows = spendingRows(book, range);
   const merchants = regularMerchants(book, range);
   const bodiesOn = (topic) => findingsOn(topic, book, today).map(({ body }) => body);
 
   const sections = {
     'This week': pace(book, today),
-    'By category': byCategory(rows, today),
-    'By week': finishedWeeks(book, today, 12).map((week) =>
+    'By category': summarizeCategories(rows, today),
+    'By week': finishedWeeks(book, today, MAX_WEEKS).map((week) =>
       line(`Week of ${describeRange(week)}`, totalSpent(filterByPeriod(rows, week))),
     ),
-    'By weekday': byWeekday(rows, today),
+    'By weekday': summarizeWeekdays(rows, today),
     'Frequent merchants': merchants
       .slice(0, MAX_MERCHANTS)
       .map(
