@@ -9,7 +9,7 @@ const fileNamed = (name) => new File(Paths.document, `receipt-${name}.jpg`);
 
 export const keep = (name, uri) => new File(uri).copy(fileNamed(name), { overwrite: true });
 
-export const uriOf = async (name) => fileNamed(name).uri;
+export const getUri = async (name) => fileNamed(name).uri;
 
 /** The form that uploads a photo, or null if the photo is gone. */
 export async function formOf(name) {

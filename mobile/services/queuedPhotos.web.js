@@ -6,7 +6,7 @@ const blobOf = async (name) => (await (await open()).match(`/${name}`))?.blob();
 
 export const keep = async (name, uri) => (await open()).put(`/${name}`, await fetch(uri));
 
-export const uriOf = async (name) => URL.createObjectURL(await blobOf(name));
+export const getUri = async (name) => URL.createObjectURL(await blobOf(name));
 
 export async function formOf(name) {
   const blob = await blobOf(name);

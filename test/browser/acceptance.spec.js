@@ -95,6 +95,19 @@ test('acceptance 6: voice parsing', async ({ phone, server, context }) => {
   await expect(phone.field('Name of item 1')).toHaveValue('Latte');
 });
 
+test('acceptance 7: receipt permission denied', async ({ phone, server, context }) => {
+  // Chromium denies every permission that is not in this list.
+  await context.grantPermissions([]);
+  await phone.open(await server.signUp());
+  await phone.tap('Add a purchase');
+  await phone.tap(/^Scan receipt/);
+
+  await phone.sees('Allow camera access in Settings to scan your receipts.');
+  await expect(phone.button('Open Settings')).toBeVisible();
+  await phone.tap('Manual');
+  await expect(phone.heading('New purchase')).toBeVisible();
+});
+
 test('acceptance 8: trend ranges', async ({ phone, server }) => {
   const student = await server.signUp();
   for (const [daysAgo, amount_cents, category] of [

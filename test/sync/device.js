@@ -27,9 +27,9 @@ function createStorage() {
 
 /**
  * Set `network` to a function from a request to its fate: 'fine', 'request lost', 'reply lost', or
- * a response to give in the server's place.
+ * a response to give in the server's place. `photos` replaces the phone's store of queued photos.
  */
-export async function createDevice(apiUrl, student) {
+export async function createDevice(apiUrl, student, photos) {
   const api = createApi({ apiUrl, token: student.token });
   api.defaults.adapter = async (request) => {
     const fate = device.network(request);
@@ -76,6 +76,7 @@ export async function createDevice(apiUrl, student) {
         studentId: student.id,
         api,
         storage: device.storage,
+        photos,
         timeZone: () => device.timeZone,
       });
     },
