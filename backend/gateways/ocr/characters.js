@@ -8,6 +8,8 @@
 const LATIN = /^[!-~\p{Script=Latin}]$/u;
 const PLAIN_FORMS = { '×': 'x', '‘': "'", '’': "'", '`': "'", '—': '-', '–': '-' };
 const [FAINT_SPACE, PLAIN_SPACE] = [0.05, 0.25];
+/** Digits and narrow letters, which a monospaced font separates even without a space. */
+const WIDE_GAP_PAIR = /[\d.,]{2}|[il][a-z1]|[a-z][il]/;
 const BLANK = { index: 0, sign: '' };
 
 /** The model's classes are a blank, then the dictionary's entries, then a space. */
@@ -28,8 +30,8 @@ export function createDecoder(dictionary) {
       if (read === BLANK) {
         spaceOdds = Math.max(spaceOdds, odds.at(-1));
       } else if (read.sign !== previous.sign) {
-        const isInNumber = /^[\d.,]{2}$/.test(text.slice(-1) + read.sign);
-        text += (spaceOdds > (isInNumber ? PLAIN_SPACE : FAINT_SPACE) ? ' ' : '') + read.sign;
+        const hasWideGap = WIDE_GAP_PAIR.test(text.slice(-1) + read.sign);
+        text += (spaceOdds > (hasWideGap ? PLAIN_SPACE : FAINT_SPACE) ? ' ' : '') + read.sign;
         certainty += odds[read.index];
         count += 1;
         spaceOdds = 0;

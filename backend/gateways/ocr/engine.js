@@ -5,9 +5,14 @@ import { DetectionService, normalizeInputToRgb } from 'paddleocr';
 import { createDecoder } from './characters.js';
 
 export const STRIP_HEIGHT = 48;
-const THREADS = 2;
 
-const openModel = (file) => ort.InferenceSession.create(file, { intraOpNumThreads: THREADS });
+const SESSION_OPTIONS = {
+  intraOpNumThreads: 2,
+  // By default idle threads busy-wait, which takes CPU time from request handling.
+  extra: { session: { intra_op: { allow_spinning: '0' } } },
+};
+
+const openModel = (file) => ort.InferenceSession.create(file, SESSION_OPTIONS);
 
 /** Three equal colour planes, each running from -1 for black to 1 for white. */
 function tensorOf({ data, width, height }) {

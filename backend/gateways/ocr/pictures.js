@@ -55,13 +55,13 @@ function greyAt({ data, width, height }, atX, atY) {
   );
 }
 
-/** Irons a curving band of a picture into a straight strip of a given height. */
-export function flattenBand(picture, band, height) {
+/** Resamples a curved band into a straight strip, `height` pixels high. */
+export function flattenBand(picture, band, height, stretchFactor = 1) {
   const step = band.height / height;
-  const width = Math.max(height / 2, Math.ceil((band.right - band.left) / step));
+  const width = Math.max(height / 2, Math.ceil((stretchFactor * (band.right - band.left)) / step));
   const data = new Uint8Array(width * height);
   for (let column = 0; column < width; column += 1) {
-    const x = band.left + column * step;
+    const x = band.left + (column * step) / stretchFactor;
     const top = middleAt(band, x) - (band.height - step) / 2;
     for (let row = 0; row < height; row += 1) {
       data[row * width + column] = greyAt(picture, x, top + row * step);

@@ -8,6 +8,7 @@ import { letterCount, mendLetters } from './spelling.js';
 const UNIT_PRICE = String.raw`\$?\d*[.,]\d{2,3}`;
 const SIZE = String.raw`(?:oz|pcs?|pk|pack|piece|ct|lbs?|in|inch|ft|ml|l|up|st|nd|rd|th)\b`;
 const WEIGHT = new RegExp(String.raw`[\d.]+ ?(?:lbs?|kg|oz|gal) ?@.*`, 'i');
+const LEADING_TAX_FLAG = /^[EF] ?(?=\d )/;
 const COUNT_AT_PRICE = new RegExp(
   String.raw`\(?(?<![\d.])(\d{1,3}) ?(?:ea )?(?:@|x|at) ?(?:\d ?(?:/|for) ?)?${UNIT_PRICE}.*`,
   'i',
@@ -18,7 +19,10 @@ const COUNTS = [
   COUNT_AT_PRICE,
   /(?<=[\sA-Z)])x ?(\d{1,2})$/,
   /\bqty:? ?(\d{1,3})\b/i,
-  new RegExp(String.raw`^\(?(\d{1,2})(?:\)|\.00?| ?x\b)? ?(?=[a-z$*]|(?<= )[\d#])(?!${SIZE})`, 'i'),
+  new RegExp(
+    String.raw`^\(?(\d{1,2})(?:\)|\.0{0,2}| ?x\b)? ?(?=[a-z$*+]|(?<= )[\d#])(?!${SIZE})`,
+    'i',
+  ),
 ];
 
 /** Stock numbers with their flags, unit prices, tax flags, and marks at either end. */
@@ -30,6 +34,7 @@ const CLUTTER = [
 ];
 
 const FUEL_GRADE = /\b(?:diesel|e-?85|unleaded|premium|supreme|regular|mid-?grade)\b/i;
+const FUEL_PUMP = /\bpump|gallons|price ?\/ ?g/i;
 const MAX_TAX_RATE = 0.13;
 
 function tidyName(label) {
@@ -37,12 +42,14 @@ function tidyName(label) {
   return letterCount(name) > 0 ? nameCase(mendLetters(name).replace(/\s+/g, ' ')) : null;
 }
 
+function createFuelItem(cents, rows) {
+  const grade = FUEL_GRADE.exec(textOf(rows))?.[0];
+  return { name: grade ? `Fuel (${nameCase(grade)})` : 'Fuel', price_cents: cents, qty: 1 };
+}
+
 function toItem({ line, cents }, rows) {
-  if (line.kind === 'fuel') {
-    const grade = FUEL_GRADE.exec(textOf(rows))?.[0];
-    return { name: grade ? `Fuel (${nameCase(grade)})` : 'Fuel', price_cents: cents, qty: 1 };
-  }
-  const label = line.label.replace(WEIGHT, '').trim();
+  if (line.kind === 'fuel') return createFuelItem(cents, rows);
+  const label = line.label.replace(WEIGHT, '').replace(LEADING_TAX_FLAG, '').trim();
   const fits = (match) => match && cents % Number(match[1]) === 0;
   const count = COUNTS.map((pattern) => pattern.exec(label)).find(fits);
   const below = rows[line.row + 1]?.text ?? '';
@@ -73,7 +80,8 @@ export function listItems({ charges, total }, rows) {
     return cents === 0 ? [] : [{ name, price_cents: cents, qty: 1 }];
   };
   const purchases = named.filter(({ kind }) => !['tax', 'tip'].includes(kind));
-  if (purchases.length === 0) return [];
+  if (purchases.length === 0)
+    return total && FUEL_PUMP.test(textOf(rows)) ? [createFuelItem(total, rows)] : [];
   return [
     ...purchases.map((charge) => toItem(charge, rows)),
     ...summed('tax', 'Tax'),

@@ -26,9 +26,9 @@ const KINDS = Object.entries({
   change: /^(?:your |cash )?(?:change|chng|cg\b)|change ?due/,
   cashBack: /cash ?back/,
   aside:
-    /^(?:food|beverages?|na ?bev|liquor|beer|wine|bar)(?: (?:sub ?)?total)?$|\b(?:reg|regular|orig|original|list|retail|unit) ?price|^was\b|compare|points|(?:card|remaining|new|beg\w*|end\w*|prev\w*|avail\w*) ?bal/,
+    /^(?:food|beverages?|na ?bev|liquor|beer|wine|bar)(?: (?:sub ?)?total)?$|^(?:seat|guest|dept|department) (?:sub ?)?total$|\b(?:reg|regular|orig|original|list|retail|unit) ?price|^was\b|compare|points|(?:card|remaining|new|beg\w*|end\w*|prev\w*|avail\w*) ?bal/,
   subtotal:
-    /sub ?(?:tot|ttl|tl)|sbtl|^su?b$|^s total|^(?:net|items?|gross|merchandise) ?(?:total|sales?)|(?:before|pre) ?tax|taxable ?(?:total|amount)/,
+    /sub ?(?:tot|tt|tl)|sbtl|^su?b$|^s total|^(?:net|items?|gross|merchandise) ?(?:total|sales?)|(?:before|pre) ?tax|taxable ?(?:total|amount)/,
   discount:
     /discount|\bdisc\b|coupon|\bcpn\b|promo|saving|saved|\bcomps?\b|\boff$|\boffer\b|markdown|\bvoid/,
   fuel: /fuel ?(?:sale|total|amount)|total ?fuel/,

@@ -43,6 +43,19 @@ function isAside(line, index, lines, rows) {
   return line.inBrackets || /@$/.test(line.label) || indent > 3 * rows[line.row].height;
 }
 
+/** The kind of `lines[index]`, corrected by the adjacent lines. */
+function resolveKind(index, lines, rows) {
+  const line = lines[index];
+  // A discount printed under a regular price is already included in the item's price.
+  if (line.kind === 'discount' && /price/i.test(lines[index - 1]?.label)) return 'aside';
+  // A service charge inside the subtotal is a taxable fee, not a tip.
+  const isServiceCharge = line.kind === 'tip' && /charge|chr?g/i.test(line.label);
+  if (isServiceCharge && lines[index + 1]?.kind === 'subtotal') return 'fee';
+  if (line.kind !== 'item') return line.kind;
+  if (line.damage > 0.5) return 'number';
+  return isAside(line, index, lines, rows) ? 'aside' : 'item';
+}
+
 /** "18%: 4.40" under the total is advice. A lone percentage is a tip that was charged. */
 function withoutSuggestedTips(lines, rows) {
   const firstTotal = lines.findIndex(({ kind }) => ['subtotal', 'total', 'due'].includes(kind));
@@ -72,11 +85,7 @@ export function findLines(rows) {
   const amounts = findAmounts(rows);
   const lines = amounts
     .flatMap((amount, row) => (amount ? toLine(rows, amounts, row) : []))
-    .map((line, index, all) => {
-      if (line.kind !== 'item') return line;
-      if (line.damage > 0.5) return { ...line, kind: 'number' };
-      return isAside(line, index, all, rows) ? { ...line, kind: 'aside' } : line;
-    })
+    .map((line, index, all) => ({ ...line, kind: resolveKind(index, all, rows) }))
     .flatMap(settleChange)
     .filter((line) => line.readings[0].cents !== 0);
   return withoutSuggestedTips(lines, rows);

@@ -15,10 +15,11 @@ const SURVEY_WORDS =
 const OTHERS_DOMAIN =
   /^(?:gmail|yahoo|hotmail|facebook|instagram|twitter|yelp|clover|toasttab|squareup|google|survey\w*)$/;
 
-/** Chains whose name is printed only as a logo, which OCR cannot read. */
+/** Fixed text that identifies chains whose name is only in a logo, which OCR often misreads. */
 const SLOGANS = [
   [/howdoers|moresavingmoredoing/, 'Home Depot'],
   [/expectmorepayless/, 'Target'],
+  [/whse\d+trm/, 'Costco'],
   [/savemoneylivebetter/, 'Walmart'],
 ];
 
