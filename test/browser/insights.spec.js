@@ -1,4 +1,4 @@
-import { measureFoodShare } from './support/charts.js';
+import { measureFoodShare, waitForTrendLine } from './support/charts.js';
 import { expect, test } from './support/fixtures.js';
 
 /** Returns a function that tells whether any script loaded so far holds Skia or victory-native. */
@@ -29,6 +29,7 @@ test('the chart engine loads with Insights, not with Home', async ({ phone, serv
 test('touch and arrow keys select a day on the line', async ({ phone, server }) => {
   await openWithPurchases(phone, server);
   await phone.openTab('Insights');
+  await waitForTrendLine(phone, 7);
 
   const line = phone.page.getByRole('slider', { name: 'Spending by day' });
   const { width } = await line.boundingBox();

@@ -1,13 +1,15 @@
 /** Reads a chart's canvas, to assert that it was really drawn. */
+import { expect } from '@playwright/test';
 import sharp from 'sharp';
 import { palettes } from '../../../mobile/constants/theme.js';
 
 // Skia renders in a wider color space than the page, which shifts each channel slightly.
 const CHANNEL_TOLERANCE = 32;
+const MIN_LINE_PIXEL_COUNT = 300;
 
 export const getChartCard = (phone, name) => phone.page.getByRole('group', { name });
 
-export async function countPixels(chartCard, hexColor) {
+async function countPixels(chartCard, hexColor) {
   const screenshot = await chartCard.locator('canvas').screenshot();
   const rgb = await sharp(screenshot).removeAlpha().raw().toBuffer();
   const expected = Buffer.from(hexColor.slice(1), 'hex');
@@ -17,6 +19,13 @@ export async function countPixels(chartCard, hexColor) {
     if (expected.every(isNear)) pixelCount += 1;
   }
   return pixelCount;
+}
+
+export async function waitForTrendLine(phone, dayCount) {
+  const trendCard = getChartCard(phone, `Spending in the last ${dayCount} days`);
+  await expect
+    .poll(() => countPixels(trendCard, palettes.light.teal))
+    .toBeGreaterThan(MIN_LINE_PIXEL_COUNT);
 }
 
 /** The fraction that is food, in a donut of food and groceries. */
