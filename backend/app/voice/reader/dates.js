@@ -10,6 +10,8 @@ import { anywhere, claimAll, comesAfter, ending, textOf } from './spans.js';
 
 const PART_OF_DAY = '(?:morning|afternoon|evening|night)';
 const WEEKDAY = '(?:mon|tues|wednes|thurs|fri|satur|sun)day';
+// A weekday after one of these words is part of a name: "Ruby Tuesday", "Black Friday".
+const NAME_PREFIX = '(?:black|cyber|ruby|(?:^|, |for )taco)';
 const MONTH = `(?:jan(?:uary)?|feb(?:ruary)?|march|april|may|june|july|aug(?:ust)?
   |sept(?:ember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)`;
 const ORDINAL = String.raw`(?:\d+(?:st|nd|rd|th)|(?:[23]0 )?(?:first|second|third
@@ -19,7 +21,7 @@ const DAY = anywhere`
   (?<twoDaysAgo>(?:the )?(?:day before yesterday|night before last))
   |(?:(?:yesterday|today)(?: ${PART_OF_DAY})?|tonight|last night|this ${PART_OF_DAY})s?
   |(?:\d+|a) (?:day|night|week|month)s? (?:ago|back)
-  |(?<weekday>(?:(?:last|this past|this) )?${WEEKDAY})(?: ${PART_OF_DAY})?(?: last week)?
+  |(?<weekday>(?:(?:last|this past|this) )?(?<!${NAME_PREFIX} )${WEEKDAY})(?: ${PART_OF_DAY})?(?: last week)?
   |last week
   |(?<calendar>${MONTH} (?:(?:the )?${ORDINAL}|\d\d?(?! ${DOLLARS}))(?: 20[2-9]\d)?
     |(?:the )?${ORDINAL} of ${MONTH}|(?<=on )\d+/\d+(?:/\d+)?)

@@ -24,9 +24,9 @@ const GLUE = exactly`
   |is|are|am|was|were|be|been|being|have|has|had|did|do|can|could|would|will|get|gets|got|getting
   |buy|bought|buying|purchased|spend|spent|spending|pay|paid|paying|costs?|charged|came|comes|ran
   |grab|grabbed|picked|ordered|went|go|going|stopped|took|dropped|blew|ended|ate|saw|gave|sent|put
-  |split|using|tipped|left|made|hit|log|add|record|treated|venmoed|zelled|booked|forgot
+  |split|using|tipped|left|made|hit|log|add|record|treated|venmoed|zelled|booked|forgot|met|owes?
   |just|only|even|again|really|very|pretty|kinda|maybe|probably|almost|roughly|exactly|ish|earlier
-  |okay|ok|hey|hi|yo|yeah|yes|oh|well|alright|anyway|please|thanks|ugh|honestly|basically|literally
+  |okay|ok|hey|hi|yo|bro|dude|yeah|yes|oh|well|alright|anyway|please|thanks|ugh|honestly|basically|literally
   |finally|already|now|couple|few|bunch|worth|more|much|how|home|called|named|done|lets?|dont|didnt`;
 
 /** A word that no pass has claimed, and that could be part of a name. */

@@ -1,7 +1,7 @@
 /** Reads a spoken purchase. The passes run in order, and each sees what the earlier ones claimed. */
 import { claimCorrections } from './corrections.js';
 import { chooseDay, claimDays } from './dates.js';
-import { isPurchase } from './intent.js';
+import { isIncomeOrDebt, isPurchase } from './intent.js';
 import { findItems } from './items.js';
 import { claimShops } from './known-shops.js';
 import { claimMerchant } from './merchant.js';
@@ -31,6 +31,7 @@ export function readSpokenPurchase(transcript, { today, ownMerchants = [] }) {
 
   const amounts = [total, ...prices].flatMap(({ cents, orCents }) => [cents, orCents]);
   const heard = { source: 'voice', transcript, amounts: amounts.filter(Boolean) };
+  if (isIncomeOrDebt(words, prices)) return { ...heard, ...NOTHING, doubts: [] };
   if (!isPurchase(words, { prices, merchant })) {
     return { ...heard, ...NOTHING, doubts: words.length > 0 ? doubtsAbout({}) : [] };
   }

@@ -9,12 +9,27 @@ const QUESTION = starting`(?:(?:hey|hi|ok|okay|so|siri|,|<correction>) )*
 const NOT_BOUGHT = anywhere`
   remind me|(?:need|want|going|have|planning|about) to(?= (?:buy|get|go|pay|spend|save))|gonna|wanna
   |never ?mind|didnt (?:buy|spend|get|pay)(?: for)? anything
-  |my (?:budget|balance|limit)|got paid|i(?: only| still)? have`;
-const BUYING = anywhere`bought|purchased|spent|paid|ordered|grabbed|picked up|costs?|charged`;
+  |my (?:budget|balance|limit)|i(?: only| still)? have
+  |(?:almost|nearly) (?:bought|got|ordered)|thinking (?:about|of) \w+ing|might (?:buy|get)`;
+const INCOME_OR_DEBT = anywhere`
+  got paid|(?:paid|venmoed|zelled) (?:me|us)|(?:sent|gave|lent) (?:me|us) <price>|owes?|refund(?:ed)?
+  |reimbursed|i (?:just )?(?:sold|returned)|(?:made|earned|won|found|borrowed) <price>`;
+const BUYING = anywhere`
+  (?<!almost |nearly )(?:bought|ordered)|(?<!got )paid(?! (?:me|us)\b)
+  |purchased|spent|grabbed|picked up|costs?|charged`;
 const HAVING = anywhere`got|had|ate|went|took|stopped`;
 const CHATTER = anywhere`
   is|are|am|im|its|was(?! (?:\w+ )?<price>)|has|loves?|hates?|meet|see|lets|will|ill|can
   |opens?|closes?|starts?|comes|leaves|testing`;
+
+/**
+ * Whether the first price was received or is owed, and so must not be saved as spending. Later
+ * clauses are ignored, because "Pizza, twenty dollars, Sam owes me half" is a purchase.
+ */
+export function isIncomeOrDebt(words, [firstPrice]) {
+  const firstClause = firstPrice ? words.slice(0, firstPrice.to + 1) : words;
+  return has(firstClause, INCOME_OR_DEBT) && !has(words, BUYING);
+}
 
 export function isPurchase(words, { prices, merchant }) {
   const saysBought = has(words, BUYING);

@@ -23,10 +23,14 @@ const NO_ITEM = ending`
   |^card|credit card|debit card|debit|credit|venmo|tip|tax|shipping|^fees?|discount|coupon|sale|share|^half|part
   |station|store|shop|court|center|pharmacy|restaurant|app|website
   |^used|campus|downtown|online|class|school|work|way|time|day|night|week|month|^flat|^piece|^pop|people|ways
-  |friends?|roommates?|mom|dad|sister|brother|girlfriend|boyfriend|everyone|everything`;
+  |friends?|roommates?|mom|dad|sister|brother|girlfriend|boyfriend|everyone|everything
+  |(?:minute|hour|day|night|week|month)s|^(?:pump|table|order number|room|aisle) \d+|(?:apple|google) pay`;
 
-const ASIDE = ending`(?:at|from|to|in|into|with|by|near|after|before|during|between|via|using|was|is|were)(?: ${ARTICLE})?`;
+const ASIDE = ending`(?:at|from|to|in|into|with|by|near|after|before|during|between|via|using|used(?= my)|was|is|were)(?: ${ARTICLE})?`;
 const PURPOSE = ending`(?:for|on)(?: ${ARTICLE})?`;
+// "Starbucks on Telegraph", but "ten dollars at Target on Legos".
+const BRANCH_LOCATION = ending`(?<!<price>.*)<merchant> on`;
+const STREET = ending`street|st|avenue|ave|boulevard|blvd|road`;
 const PRICED = ending`<price>(?: ,)? (?:for|on)(?: ${ARTICLE})?`;
 const COUNTED = ending`an?|some|(?:got|bought|buy|grabbed|ordered|purchased|picked up|had|paid|worth of)(?: ${ARTICLE})?`;
 // A word that we don't know is an item when it stands alone, and chatter when it is in a clause.
@@ -36,6 +40,7 @@ const TREAT = ending`(?:was|myself to)(?: ${ARTICLE})?`;
 const SIZE = starting`\d+ (?:pack|piece|count|ounce|oz|pound|lb|liter|inch|foot|day|month|hour)`;
 // "Two twelve dollar tickets"
 const COUNT_THEN_PRICE = ending`[2-9](?: <price>)+`;
+const CAMEL_CASE = /^\p{Ll}\p{Lu}/u;
 const HEADING = exactly`coffee|boba|drinks|snacks|dessert|clothes|(?:school )?supplies|toiletries`;
 
 /** Out of context the library takes "paint" for a verb, so only what can't be a thing is ruled out. */
@@ -47,6 +52,8 @@ function isItem(words, span, earlier) {
   const after = (cue) => comesAfter(words, span, cue);
   if (has(said, NO_ITEM) || said.every(({ key }) => /^\d/.test(key)) || isDenied(words, span))
     return false;
+  const isStreetName = has(said, STREET) || (said[0].proper && !said.some(isGoods));
+  if (after(BRANCH_LOCATION) && isStreetName) return false;
   if (after(ASIDE)) return said.some(isGoods) && after(TREAT);
   // "Snacks for the party", but "five dollars for a latte".
   if (after(PURPOSE) && earlier.length > 0) return after(PRICED) && said.some(isGoods);
@@ -62,7 +69,11 @@ function toItem(words, span) {
     ? said[0]
     : comesAfter(words, span, COUNT_THEN_PRICE) &&
       words.slice(0, span.from).findLast(({ role }) => !role);
-  return { ...span, name: capitalize(name), qty: count ? Number(count.key) : 1 };
+  return {
+    ...span,
+    name: CAMEL_CASE.test(name) ? name : capitalize(name),
+    qty: count ? Number(count.key) : 1,
+  };
 }
 
 /** In "Coffee at Campus Café, one latte", the coffee is the latte. */

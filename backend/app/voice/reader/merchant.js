@@ -13,9 +13,9 @@ const titled = (text) =>
 
 function spell(words, { from, to, known }) {
   if (known) return `${known.name} ${titled(textOf(words, { from: known.to, to }))}`.trim();
-  // Signs say "Pho 88", but "Three Brothers".
+  // A trailing number word becomes digits ("Pho 88") unless it is one capitalized digit ("Round One").
   const last = words[to - 1];
-  if (isNumber(last)) last.text = last.key;
+  if (isNumber(last) && !(last.proper && last.key < 10)) last.text = last.key;
   return titled(textOf(words, { from, to }));
 }
 

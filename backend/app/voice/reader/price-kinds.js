@@ -29,7 +29,7 @@ const KINDS = {
   },
   unpaid: {
     before: ending`(?:saved|with|gave (?:them|him|her)|broke|usually|normally|originally
-      |change was|down from|coupon for)(?: an?| its)?${ROUGHLY}`,
+      |(?:owes?|paid|sent|gave|venmoed|zelled) (?:me|us)(?: back)?|change was|down from|coupon for)(?: an?| its)?${ROUGHLY}`,
     after: starting`off(?! <)|(?:in )?change|back(?! (?:to|from|home))|cash back|discount|coupon|left(?! an?)`,
   },
 };

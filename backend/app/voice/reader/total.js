@@ -1,9 +1,16 @@
 /** Works out what was paid, and for which item, from all the prices in a phrase. */
 import { sumCents } from '@quarterjar/rules/money';
 import { chargeName, sortPrices } from './price-kinds.js';
-import { comesAfter, ending } from './spans.js';
+import { anywhere, comesAfter, ending, find } from './spans.js';
 
 const ADDING = ending`(?:plus|and|another)(?: an?)?`;
+const PERCENT_TIP = anywhere`
+  (?:(?:plus|and|left)(?: an?)?(?= \d+ percent (?:for )?tip)|tipped) (?<percent>\d\d?) percent`;
+
+function computePercentTip(words, subtotalCents) {
+  const [tip] = find(words, PERCENT_TIP);
+  return tip ? Math.round((subtotalCents * tip.percent) / 100) : 0;
+}
 
 /** Prices either all follow their items ("a latte for five") or all lead them ("five for a latte"). */
 function toLines(prices, items) {
@@ -47,17 +54,19 @@ export function addUp(words, saidPrices, saidItems) {
     price_cents: priceOf(item) ?? null,
     qty: item.qty,
   }));
+  const percentTipCents = computePercentTip(
+    words,
+    sumCents(lines, (line) => line.cents),
+  );
+  const namedCharges = [
+    ...charges.map((charge) => ({ name: chargeName(words, charge), cents: charge.cents })),
+    ...(percentTipCents > 0 ? [{ name: 'Tip', cents: percentTipCents }] : []),
+  ];
   if (lines.length > 0 && items.length > 0 && items.every((item) => item.price_cents)) {
-    items.push(
-      ...charges.map((charge) => ({
-        name: chargeName(words, charge),
-        price_cents: charge.cents,
-        qty: 1,
-      })),
-    );
+    items.push(...namedCharges.map(({ name, cents }) => ({ name, price_cents: cents, qty: 1 })));
   }
 
   const stated = share ?? total;
-  const sum = sumCents([...lines, ...charges], (line) => line.cents);
+  const sum = sumCents([...lines, ...namedCharges], (line) => line.cents);
   return { cents: stated?.cents ?? (sum || null), sure: Boolean(stated || (sum && isList)), items };
 }
