@@ -13,7 +13,7 @@ import { getISODay } from 'date-fns/getISODay';
 export const dayToDate = (day) =>
   new Date(Number(day.slice(0, 4)), Number(day.slice(5, 7)) - 1, Number(day.slice(8)), 12);
 
-/** The day that a Date falls on in its own zone: the device's, unless it is a TZDate. */
+/** The day that a Date falls on in the device's time zone. */
 export const dateToDay = (date) => formatISO(date, { representation: 'date' });
 
 export const addDays = (day, count) => dateToDay(addDaysToDate(dayToDate(day), count));

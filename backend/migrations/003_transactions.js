@@ -37,6 +37,8 @@ export const up = (db) =>
     );
     create unique index on transactions (user_id, external_id) where external_id is not null;
     create index on transactions (user_id, date, created_at, id);
+    create index on transactions (user_id, category, date);
+    create index on transactions (user_id, source, date);
     create index on transactions using gin (user_id, merchant_key gin_trgm_ops);
     create index on transactions (duplicate_of) where duplicate_of is not null;
     create index on transactions (merged_into) where merged_into is not null;

@@ -8,14 +8,14 @@ export const up = (db) =>
       add awaits_posting_of uuid references transactions on delete set null;
     create index on transactions (awaits_posting_of) where awaits_posting_of is not null;
 
-    -- Pairs are sought near the rows that a write touched. An entry that is deleted or moved frees
-    -- its bank row for another entry, so that row counts as touched too.
+    -- Pairs are sought by the dates and amounts that a write touched. Deleting an entry, or changing
+    -- its date or amount, frees its bank row for another entry, so that row counts as touched too.
     create function touch_freed_bank_row() returns trigger language plpgsql as $$
     begin
       update transactions set updated_at = updated_at where id = old.duplicate_of;
       return null;
     end $$;
-    create trigger free_bank_row after delete or update of date on transactions
+    create trigger free_bank_row after delete or update of date, amount_cents on transactions
       for each row when (old.duplicate_of is not null) execute function touch_freed_bank_row();
   `);
 

@@ -93,6 +93,18 @@ test('a bank row pairs with the nearest entry only, and with the next when that 
   }
 });
 
+test('editing the amount of a paired entry frees its bank row for another entry', async () => {
+  const { student, stored } = await studentWithBank(server, [coffee()]);
+  const [bankRow] = await stored();
+  const pairedEntry = await student.buy();
+  const otherEntry = await student.buy({ date: '2026-10-06' });
+
+  await student.patch(`/transactions/${pairedEntry.id}`, { amount_cents: 9_00 });
+
+  assert.equal(await twinOf(student, pairedEntry), null);
+  assert.equal(await twinOf(student, otherEntry), bankRow.id);
+});
+
 test('keep never asks again', async () => {
   const { student, login, sync } = await studentWithBank(server, [
     coffee({ id: 'p', pending: true }),

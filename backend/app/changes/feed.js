@@ -13,6 +13,9 @@ export const positionAfter = (revision) => [
 ];
 
 export async function feedPage(context, student, position) {
+  const [firstRevision] = position;
+  if (firstRevision > student.revision) return { data: [], hasMore: false, next: { position } };
+
   const { db } = context;
   const queries = recordQueries(context);
   const changes = await db('changes')
@@ -32,9 +35,10 @@ export async function feedPage(context, student, position) {
   }
 
   const last = changes.at(-1);
-  return {
-    data,
-    hasMore: changes.length === PAGE_SIZE,
-    next: { position: last ? [last.revision, last.kind, last.id] : position },
-  };
+  if (changes.length === PAGE_SIZE) {
+    return { data, hasMore: true, next: { position: [last.revision, last.kind, last.id] } };
+  }
+  // A write can commit between the read of `student.revision` and the read of `changes`.
+  const latestRevision = Math.max(student.revision, last?.revision ?? 0);
+  return { data, hasMore: false, next: { position: positionAfter(latestRevision) } };
 }

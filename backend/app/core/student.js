@@ -1,6 +1,7 @@
 /** A `student` is a profile row with its `revision` and the student's own `today`. */
-import { TZDate } from '@date-fns/tz';
-import { dateToDay } from '@quarterjar/rules/days';
+import { tzOffset } from '@date-fns/tz';
+
+const MINUTE_MS = 60_000;
 
 export const STUDENT_COLUMNS = [
   'id',
@@ -16,10 +17,13 @@ export const STUDENT_COLUMNS = [
   'revision',
 ].map((column) => `profiles.${column}`);
 
-export const toStudent = (row, clock) => ({
-  ...row,
-  today: dateToDay(new TZDate(clock.now(), row.tz)),
-});
+/** Every request calls this. It makes one time zone lookup, where a `TZDate` makes several. */
+function getDayInZone(instant, timeZone) {
+  const wallClock = new Date(instant.getTime() + tzOffset(timeZone, instant) * MINUTE_MS);
+  return wallClock.toISOString().slice(0, 10);
+}
+
+export const toStudent = (row, clock) => ({ ...row, today: getDayInZone(clock.now(), row.tz) });
 
 /** The student with an id, or undefined once the account is gone. */
 export async function findStudent({ db, clock }, id) {

@@ -6,6 +6,9 @@ import { similarMerchants } from '@quarterjar/rules/merchants';
 /** How far a bank row's date may be from the entry's, either way. */
 export const DUPLICATE_DAYS = 2;
 
+/** The source whose entries can lack the tip: a receipt is printed before the tip is written. */
+export const PRE_TIP_SOURCE = 'receipt';
+
 const TIPPED_CATEGORIES = ['food', 'drink'];
 const MAX_TIP_PERCENT = 35;
 
@@ -68,11 +71,11 @@ function pairUp(records, charges, { days: [first, last], mayBeTipped, fits }) {
 const atOneMerchant = (a, b) => similarMerchants(a.merchant, b.merchant);
 const onOneAccount = (a, b) => a.account_id === b.account_id;
 
-/** Pairs a student's own entries with bank rows. A receipt is printed before the tip is written. */
+/** Pairs a student's own entries with bank rows. */
 export const pairDuplicates = (entries, bankRows) =>
   pairUp(entries, bankRows, {
     days: [-DUPLICATE_DAYS, DUPLICATE_DAYS],
-    mayBeTipped: (entry) => entry.source === 'receipt',
+    mayBeTipped: (entry) => entry.source === PRE_TIP_SOURCE,
     fits: atOneMerchant,
   });
 
