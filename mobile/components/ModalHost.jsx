@@ -1,22 +1,24 @@
 /**
- * The app's one Modal, since iOS freezes on sibling Modals. It shows the top modal screen and keeps
- * those beneath it mounted. Questions and toasts are plain views inside it.
+ * The app's one Modal, since iOS freezes on sibling Modals. It shows the top modal screen, over the
+ * last full page if it is a sheet, and keeps the rest mounted. Questions and toasts are views in it.
  */
 import { useEffect } from 'react';
 import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { makeStyles } from '../hooks/theme';
-import { closeModal, dismissTop, useModals } from '../stores/modals';
+import { closeModal, dismissTop, useFullPageKeys, useModals } from '../stores/modals';
 import { CrashGuard } from './CrashGuard';
 import { Column } from './Layout';
 import { Question } from './Question';
 import { ModalKey } from './Sheet';
 import { Toast } from './Toast';
 
-function ModalScreen({ screen: { key, Screen, props }, onTop, asking }) {
+function ModalScreen({ screen: { key, Screen, props }, onTop, isBackdrop, asking }) {
   const styles = useStyles();
   const close = () => closeModal(key);
+  const isInert = !onTop || asking;
+  const coveredStyle = isBackdrop ? styles.backdrop : styles.hidden;
   return (
-    <Column aria-hidden={!onTop || asking} style={[styles.screen, !onTop && styles.hidden]}>
+    <Column aria-hidden={isInert} inert={isInert} style={onTop ? styles.screen : coveredStyle}>
       <ModalKey value={key}>
         <CrashGuard action="Go back" onReset={close}>
           <Screen {...props} close={close} />
@@ -32,6 +34,7 @@ const dismissKeyboardOnChange = () => useModals.subscribe(() => Keyboard.dismiss
 export function ModalHost() {
   const styles = useStyles();
   const { screens, question } = useModals();
+  const topFullPageKey = useFullPageKeys((keys) => Math.max(...keys));
   useEffect(() => dismissKeyboardOnChange(), []);
   if (screens.length === 0 && !question) return <Toast />;
 
@@ -43,15 +46,12 @@ export function ModalHost() {
       aria-label="Quarterjar"
       onRequestClose={dismissTop}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.fill, screens.length > 0 && styles.dimmed]}
-      >
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={styles.fill}>
           <Pressable
             aria-hidden
             tabIndex={-1}
-            style={StyleSheet.absoluteFill}
+            style={[StyleSheet.absoluteFill, screens.length > 0 && styles.dimmed]}
             onPress={dismissTop}
           />
           {screens.map((screen) => (
@@ -59,6 +59,7 @@ export function ModalHost() {
               key={screen.key}
               screen={screen}
               onTop={screen === screens.at(-1)}
+              isBackdrop={screen.key === topFullPageKey}
               asking={Boolean(question)}
             />
           ))}
@@ -72,7 +73,8 @@ export function ModalHost() {
 
 const useStyles = makeStyles((colors) => ({
   fill: { flex: 1, overflow: 'hidden' },
-  dimmed: { backgroundColor: colors.scrim },
-  screen: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  backdrop: { position: 'absolute', height: '100%' },
+  dimmed: { zIndex: 1, backgroundColor: colors.scrim },
+  screen: { zIndex: 2, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   hidden: { display: 'none' },
 }));

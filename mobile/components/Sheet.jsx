@@ -3,7 +3,7 @@ import { Animated, Easing, Platform, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PAGE_PADDING, radius } from '../constants/theme';
 import { makeStyles } from '../hooks/theme';
-import { dismissTop, markUnsaved } from '../stores/modals';
+import { dismissTop, markUnsaved, registerFullPage } from '../stores/modals';
 import { ErrorBanner } from './Banner';
 import { Button, IconButton } from './Button';
 import { Row, Stack } from './Layout';
@@ -31,6 +31,7 @@ export function Sheet({ title, full, fixed, footer, unsaved, children }) {
   const rise = useRise();
   const key = useContext(ModalKey);
   useEffect(() => (unsaved ? markUnsaved(key) : undefined), [unsaved, key]);
+  useEffect(() => (full ? registerFullPage(key) : undefined), [full, key]);
 
   const shape = full
     ? [styles.page, { paddingTop: insets.top + 16 }]

@@ -42,6 +42,15 @@ export function markUnsaved(key) {
   return () => void unsavedKeys.delete(key);
 }
 
+/** The keys of the open screens that are full pages, as opposed to bottom sheets. */
+export const useFullPageKeys = create(() => []);
+
+/** Adds `key` to `useFullPageKeys`. Returns a function that removes it. */
+export function registerFullPage(key) {
+  useFullPageKeys.setState((keys) => [...keys, key], true);
+  return () => useFullPageKeys.setState((keys) => keys.filter((other) => other !== key), true);
+}
+
 /** What the close button, the backdrop, Escape and Android's Back all do. */
 export async function dismissTop() {
   const { screens, question } = getState();
