@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CrashGuard } from '../components/CrashGuard';
 import { Icon } from '../components/Icon';
@@ -35,7 +36,17 @@ const labelled = (icon) => ({
   ),
 });
 
-const guarded = ({ children }) => <CrashGuard>{children}</CrashGuard>;
+/** An unfocused tab stays mounted, so `inert` takes its controls out of a browser's focus order. */
+function TabLayout({ children }) {
+  const isFocused = useIsFocused();
+  return (
+    <View inert={!isFocused} style={{ flex: 1 }}>
+      <CrashGuard>{children}</CrashGuard>
+    </View>
+  );
+}
+
+const renderTabLayout = ({ children }) => <TabLayout>{children}</TabLayout>;
 
 function useNavigationTheme() {
   const { leaf, page, ink, line } = useColors();
@@ -68,7 +79,7 @@ export function Tabs() {
       theme={useNavigationTheme()}
       documentTitle={{ enabled: false }}
     >
-      <Tab.Navigator screenOptions={screenOptions} screenLayout={guarded}>
+      <Tab.Navigator screenOptions={screenOptions} screenLayout={renderTabLayout}>
         <Tab.Screen name="Home" component={HomeScreen} options={labelled('home')} />
         <Tab.Screen name="Activity" component={TransactionsScreen} options={labelled('receipt')} />
         <Tab.Screen name="Insights" component={InsightsScreen} options={labelled('pie-chart')} />
