@@ -7,7 +7,7 @@ import { Text } from './Text';
 
 const VARIANTS = {
   primary: { fill: 'leaf', text: 'onLeaf' },
-  ink: { fill: 'ink', text: 'page' },
+  welcome: { fill: 'welcomeButton', text: 'page' },
   outline: { border: 'ink', text: 'ink' },
   quiet: { fill: 'field', text: 'ink' },
   raised: { fill: 'raised', text: 'ink' },

@@ -10,7 +10,7 @@ export const FormPage = ({ form, action, children, ...page }) => (
     footer={
       <>
         <ErrorBanner error={form.error} onRetry={form.submit} />
-        <Button title={action} variant="ink" busy={form.busy} onPress={form.submit} />
+        <Button title={action} variant="welcome" busy={form.busy} onPress={form.submit} />
       </>
     }
   >

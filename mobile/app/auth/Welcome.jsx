@@ -10,7 +10,7 @@ export const Welcome = ({ go }) => (
   <SunnyPage
     footer={
       <>
-        <Button title="Create account" variant="ink" onPress={() => go('SignUp')} />
+        <Button title="Create account" variant="welcome" onPress={() => go('SignUp')} />
         <Button title="Sign in" variant="outline" onPress={() => go('SignIn')} />
         <Row wrap gap={4} style={{ justifyContent: 'center' }}>
           <Text size="small">Your data is never sold.</Text>

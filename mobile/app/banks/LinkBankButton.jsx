@@ -7,8 +7,12 @@ import { LinkScreen } from './LinkScreen';
 export function LinkBankButton({ onLinked }) {
   const [bank] = useRecords('bank_items');
   return bank ? (
-    <Button variant="ink" title={`Continue with ${bank.institution_name}`} onPress={onLinked} />
+    <Button variant="welcome" title={`Continue with ${bank.institution_name}`} onPress={onLinked} />
   ) : (
-    <Button variant="ink" title="Link bank" onPress={() => openModal(LinkScreen, { onLinked })} />
+    <Button
+      variant="welcome"
+      title="Link bank"
+      onPress={() => openModal(LinkScreen, { onLinked })}
+    />
   );
 }

@@ -20,7 +20,7 @@ function CampusStep({ next, page }) {
       title="Where do you study?"
       subtitle="Pick your campus to get its money-saving tips."
       footer={
-        <Button title="Continue" variant="ink" onPress={() => next({ campus_id: campusId })} />
+        <Button title="Continue" variant="welcome" onPress={() => next({ campus_id: campusId })} />
       }
     >
       <Card color="sheet" style={{ padding: 10 }}>
@@ -62,7 +62,7 @@ function BankStep({ next, page }) {
           {features.bank && <LinkBankButton onLinked={() => next()} />}
           <Button
             title={features.bank ? 'Skip, log manually' : 'Start logging'}
-            variant={features.bank ? 'outline' : 'ink'}
+            variant={features.bank ? 'outline' : 'welcome'}
             onPress={next}
           />
         </>
