@@ -130,6 +130,35 @@ test('weekends that cost far more than weekdays are pointed out', async () => {
   assert.match(weekends.text, /\$40 on a weekend day and \$2 on a weekday/);
 });
 
+test('one large weekend purchase is not a weekend pattern', async () => {
+  const advice = await adviceFor(
+    [
+      ...weekly(5, [2, 6], 'Peet’s', 'drink', 4_00),
+      purchase('2026-09-26', 'Coachella', 'entertainment', 600_00),
+    ],
+    ROOMY,
+  );
+  assert.deepEqual(titles(advice, 'cut_back'), []);
+});
+
+test('one large purchase does not inflate a habit’s saving', async () => {
+  const advice = await adviceFor(
+    [
+      ...weekly(8, [2], 'Target', 'shopping', 15_00),
+      purchase('2026-09-23', 'Best Buy', 'shopping', 900_00),
+    ],
+    ROOMY,
+  );
+  assert.deepEqual(titles(advice, 'cut_back'), [
+    'One fewer shopping trip saves $15 every two weeks',
+  ]);
+});
+
+test('a limit exceeded by rent gets advice to keep the rent out of it', async () => {
+  const [advice] = await adviceFor([purchase(TODAY, 'Oak Apartments', 'housing', 900_00)]);
+  assert.match(advice.text, /\$800 over your \$100 limit\..* keep it out of your limit\.$/);
+});
+
 test('a week well above the student’s own usual shows without any budget', async () => {
   const advice = await adviceFor(
     [...weekly(8, [4], 'Target', 'shopping', 20_00), purchase(TODAY, 'Zara', 'shopping', 140_00)],

@@ -32,6 +32,12 @@ test('the model’s wording is used until the figures move', async () => {
   assert.match(moved.text, /^Spending is at \$124\.50 this week, \$24\.50 over/);
 });
 
+test('an abbreviation in a merchant’s name does not end the sentence to reword', async () => {
+  await refresh(await studentWith(server, weekly(4, [1, 3, 5], 'Mr. Pickle’s', 'food', 13_00)));
+
+  assert.match(model.requests[0].messages.at(-1).content, /most often with Mr\. Pickle’s\.$/);
+});
+
 const TRUE_PART = 'You spent $120, which is $20 over your $100 limit.';
 for (const [fault, reply] of Object.entries({
   'invents an amount': `${TRUE_PART} Save $45 next week.`,

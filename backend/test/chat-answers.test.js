@@ -1,10 +1,11 @@
 /** The answers that the server computes for chat questions, before a model rewords them. */
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import fc from 'fast-check';
 import { convertNumberWords } from '../app/advice/numbers.js';
 import { computeAnswer } from '../app/chat/answers.js';
 import { parseQuestions } from '../app/chat/questions.js';
-import { summarize } from '../app/chat/summary.js';
+import { buildSummary } from '../app/chat/summary.js';
 import { weekly } from './support/histories.js';
 import { TODAY } from './support/server.js';
 
@@ -20,7 +21,7 @@ const goals = [
   { id: 'trip', name: 'Road trip', target_cents: 400_00, saved_cents: 250_00 },
 ];
 
-const summary = summarize(
+const summary = buildSummary(
   { profile: { weekly_limit_cents: 100_00 }, transactions, goals, tips: [] },
   TODAY,
 );
@@ -126,4 +127,18 @@ describe('open-ended messages have no computed answer', () => {
   ]) {
     test(message, () => assert.equal(answerLastMessage([message]), undefined));
   }
+});
+
+test('any sequence of question words gives a well-formed answer or none', () => {
+  const vocabulary = Object.values(EXPECTED_ANSWERS).flatMap(Object.keys).join(' ').split(' ');
+  const anyMessage = fc
+    .array(fc.constantFrom(...vocabulary), { minLength: 1, maxLength: 12 })
+    .map((words) => words.join(' '));
+  const isWellFormed = (messages) =>
+    !/undefined|NaN|Infinity|Invalid/.test(answerLastMessage(messages) ?? '');
+
+  fc.assert(fc.property(fc.tuple(anyMessage, anyMessage), isWellFormed), {
+    seed: 6,
+    numRuns: 300,
+  });
 });

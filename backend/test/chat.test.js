@@ -162,6 +162,17 @@ test('a question about a recommendation carries it to the model and into the thr
   assertRefused(await stranger.send('POST', '/ai/chat', { text: 'Why?', context_rec_id: id }), 404);
 });
 
+test('"it" refers to the category of the recommendation in context', async () => {
+  const student = await aStudent();
+  await student.post('/budgets', { category: 'drink', weekly_cents: 5_00 });
+  const { data } = await student.post('/ai/recommendations');
+  const { id } = data.find(({ kind }) => kind === 'overspend');
+
+  const reply = await ask(student, 'How much went on it last month?', { context_rec_id: id });
+
+  assert.equal(reply.text, 'Drink came to $58.50 in September.');
+});
+
 test('a message has 1 to 1,000 characters, and a day has 50 of them', async () => {
   const student = await aStudent();
   const send = (text) => student.send('POST', '/ai/chat', { text });

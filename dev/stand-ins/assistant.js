@@ -39,7 +39,7 @@ function createChatReply(summary, question) {
   );
 }
 
-export function adviceReply({ messages, response_format }) {
+export function createAdviceReply({ messages, response_format }) {
   if (response_format) return '{}';
   const [instructions, last] = [messages[0].content, messages.at(-1).content];
   return instructions.startsWith('Reword')

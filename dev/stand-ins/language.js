@@ -1,5 +1,5 @@
 /** A language model with canned replies. Each recorded request is the JSON body plus `headers`. */
-import { adviceReply } from './assistant.js';
+import { createAdviceReply } from './assistant.js';
 import { startModelServer } from './model-server.js';
 
 // It adds nothing to a draft, so a real receipt shows what the app's own reader made of it.
@@ -12,7 +12,7 @@ export async function startLanguage() {
     canned: (request) =>
       request.response_format?.json_schema?.name === 'purchase'
         ? JSON.stringify(EMPTY_DRAFT)
-        : adviceReply(request),
+        : createAdviceReply(request),
     wrap: (content) => ({
       id: 'chatcmpl-stand-in',
       object: 'chat.completion',

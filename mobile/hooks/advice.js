@@ -16,7 +16,10 @@ export function useAdvice() {
 /** It is sent as a DELETE, which the outbox counts as done if a newer run got there first. */
 export function useDismiss() {
   const ledger = useLedger();
-  return ({ id, title }) => ledger.remove('recommendations', id, { label: title });
+  return async function dismissAdvice({ id, title }) {
+    await ledger.remove('recommendations', id, { label: title });
+    toastSuccess('Dismissed for this week');
+  };
 }
 
 export function useAdviceRefresh() {

@@ -8,8 +8,8 @@ import { useApi, useOnline, useRecords } from './data';
 const THREAD = { queryKey: ['chat'] };
 const PAGE_SIZE = 30;
 
-/** The server gives up on the model sooner, after a time that its operator sets. */
-const PATIENCE_MS = 150_000;
+/** Longer than the server's configurable `SERVICE_TIMEOUT_MS`, so that its error is the one shown. */
+const TIMEOUT_MS = 150_000;
 
 /** A context card goes before the first of each run of messages about one recommendation. */
 function withContextCards(messages) {
@@ -77,11 +77,7 @@ export function useAsk(advice) {
 
   async function send(question) {
     const { id, text, context_rec_id } = question;
-    const reply = await api.post(
-      '/ai/chat',
-      { id, text, context_rec_id },
-      { timeout: PATIENCE_MS },
-    );
+    const reply = await api.post('/ai/chat', { id, text, context_rec_id }, { timeout: TIMEOUT_MS });
     await cache.cancelQueries(THREAD);
     return reply;
   }

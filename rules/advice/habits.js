@@ -1,7 +1,7 @@
 /** Things bought again and again, each with a small step and what it would save. */
 import { billDues } from '../bills/payments.js';
 import { describeRange, formatDay } from '../days.js';
-import { groupBy } from '../lists.js';
+import { groupBy, median } from '../lists.js';
 import { limitRows, totalSpent } from '../spending.js';
 import { capitalize } from '../text.js';
 import { knownDays, weeksIn } from './past.js';
@@ -38,13 +38,21 @@ function stepFor({ one, many }, timesAWeek) {
   return { skipped: 1, words: `One fewer ${one}`, every };
 }
 
+/** The mean purchase in `rows`, or the median if an outlier makes the mean over twice as high. */
+function estimateTypicalCents(rows) {
+  const purchases = rows.filter(isPurchase);
+  const meanCents = totalSpent(rows) / purchases.length;
+  const medianCents = median(purchases.map((row) => row.spent_cents));
+  return meanCents > 2 * medianCents ? medianCents : meanCents;
+}
+
 function toFinding(habit, rows, period, regulars) {
   const count = rows.filter(isPurchase).length;
   const [total, weeks] = [totalSpent(rows), weeksIn(period)];
   if (count < LEAST_PURCHASES || total / weeks < LEAST_WEEKLY_CENTS) return [];
 
   const { skipped, words, every } = stepFor(habit, count / weeks);
-  const savingCents = Math.round((skipped * total) / count);
+  const savingCents = Math.round(skipped * estimateTypicalCents(rows));
   const saving = say`${words} saves ${figure(`${words} ${every}`, savingCents)} ${every}`;
   const spent = figure(`${capitalize(habit.many)}, ${describeRange(period)}`, total);
   const ids = new Set(rows.filter(isPurchase).map((row) => row.id));

@@ -1,7 +1,7 @@
 /** How the week just finished went against the limit and budgets. */
 import { addDays } from '../days.js';
 import { weekFigures } from '../week.js';
-import { allowancesOn } from './allowances.js';
+import { allowancesOn, explainFixedCosts } from './allowances.js';
 import { finishedWeeks } from './past.js';
 import { figure, say } from './statements.js';
 import { isWant } from './subjects.js';
@@ -9,8 +9,10 @@ import { isWant } from './subjects.js';
 const LONGEST_STREAK = 12;
 const LEAST_OVER_CENTS = 5_00;
 
-function over({ category, name, noun, gap, spent, allowed, allowedCents, leftCents, week }) {
+function createOverspendFinding(allowance) {
+  const { category, name, noun, gap, spent, allowed, allowedCents, leftCents, week } = allowance;
   const daily = figure(`${name}, ${noun} per day`, Math.floor(allowedCents / 7));
+  const step = explainFixedCosts(allowance) ?? say`About ${daily} a day keeps a week inside it.`;
   return {
     subject: category ?? 'limit',
     kind: 'overspend',
@@ -18,7 +20,7 @@ function over({ category, name, noun, gap, spent, allowed, allowedCents, leftCen
     period: week.range,
     stakeCents: -leftCents,
     title: say`${name} ended last week ${gap} over`,
-    body: say`${name} came to ${spent} last week, ${gap} over your ${allowed} ${noun}. It allows about ${daily} a day.`,
+    body: say`${name} came to ${spent} last week, ${gap} over your ${allowed} ${noun}. ${step}`,
   };
 }
 
@@ -45,6 +47,6 @@ function under({ gap, spent, allowed, week }, book, today) {
 export const lastWeekFindings = (book, today) =>
   allowancesOn(book, addDays(today, -7), 'last week').flatMap((allowance) => {
     if (allowance.category && !isWant(allowance)) return [];
-    if (allowance.leftCents <= -LEAST_OVER_CENTS) return over(allowance);
+    if (allowance.leftCents <= -LEAST_OVER_CENTS) return createOverspendFinding(allowance);
     return allowance.category ? [] : under(allowance, book, today);
   });

@@ -1,9 +1,10 @@
 /** Money that slips away unnoticed: bank fees, and weekends that cost far more than weekdays. */
 import { daysEnding, describeRange, eachDay, formatDay, weekOf } from '../days.js';
+import { groupBy, median } from '../lists.js';
 import { spendingRows, totalSpent } from '../spending.js';
 import { knownDays } from './past.js';
 import { figure, say } from './statements.js';
-import { isBankFee, isPurchase, isWant, isWeekend, mainCategory } from './subjects.js';
+import { isBankFee, isWant, isWeekend, mainCategory } from './subjects.js';
 
 const FEE_DAYS = 60;
 const WEEKEND_DAYS = 28;
@@ -33,21 +34,26 @@ export function weekendFindings(book, today) {
   if (!period) return [];
   const rows = spendingRows(book, period).filter(isWant);
   const weekendRows = rows.filter((row) => isWeekend(row.date));
-  const weekends = new Set(weekendRows.filter(isPurchase).map((row) => weekOf(row.date).from));
-  if (weekends.size < LEAST_WEEKENDS) return [];
+  const weekendTotals = [...groupBy(weekendRows, (row) => weekOf(row.date).from).values()]
+    .map(totalSpent)
+    .filter((cents) => cents > 0);
+  if (weekendTotals.length < LEAST_WEEKENDS) return [];
 
   const days = eachDay(period);
-  const daysOff = days.filter(isWeekend).length;
-  const onDayOff = Math.round(totalSpent(weekendRows) / daysOff);
-  const onWeekday = Math.round(
-    Math.max(0, totalSpent(rows) - totalSpent(weekendRows)) / (days.length - daysOff),
+  const weekendDayCount = days.filter(isWeekend).length;
+  // Capped by the median weekend, so that one large purchase does not count as a pattern.
+  const weekendDayCents = Math.round(
+    Math.min(totalSpent(weekendRows) / weekendDayCount, median(weekendTotals) / 2),
   );
-  const savingCents = onDayOff - onWeekday;
-  if (onDayOff < 2 * onWeekday || savingCents < LEAST_SAVING_CENTS) return [];
+  const weekdayCents = Math.round(
+    Math.max(0, totalSpent(rows) - totalSpent(weekendRows)) / (days.length - weekendDayCount),
+  );
+  const savingCents = weekendDayCents - weekdayCents;
+  if (weekendDayCents < 2 * weekdayCents || savingCents < LEAST_SAVING_CENTS) return [];
 
   const saving = figure('One quiet weekend day a week', savingCents);
-  const dayOff = figure('Going out and shopping, average weekend day', onDayOff);
-  const weekday = figure('Going out and shopping, average weekday', onWeekday);
+  const weekendDay = figure('Going out and shopping, typical weekend day', weekendDayCents);
+  const weekday = figure('Going out and shopping, average weekday', weekdayCents);
   return [
     {
       kind: 'cut_back',
@@ -55,7 +61,7 @@ export function weekendFindings(book, today) {
       period,
       stakeCents: savingCents,
       title: say`One quiet weekend day saves ${saving} a week`,
-      body: say`Going out and shopping cost you ${dayOff} on a weekend day and ${weekday} on a weekday. Planning one low-key day each weekend saves ${saving} a week.`,
+      body: say`Going out and shopping cost you ${weekendDay} on a weekend day and ${weekday} on a weekday. Planning one low-key day each weekend saves ${saving} a week.`,
     },
   ];
 }

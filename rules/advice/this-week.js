@@ -1,7 +1,7 @@
 /** This week against the limit and budgets: over, on pace to be, or comfortably inside. */
 import { weekdayOf, weekOf } from '../days.js';
 import { limitRows, totalSpent } from '../spending.js';
-import { allowancesOn } from './allowances.js';
+import { allowancesOn, explainFixedCosts } from './allowances.js';
 import { hasEnoughData } from './past.js';
 import { figure, say } from './statements.js';
 import { isPurchase, isWant } from './subjects.js';
@@ -9,10 +9,10 @@ import { isPurchase, isWant } from './subjects.js';
 const LEAST_DAYS_FOR_PACE = 2;
 const PACE_MARGIN = 1.1;
 
-function nextStep(allowance) {
+function suggestNextStep(allowance) {
   if (!allowance.category) return 'Stick to what you need until it starts fresh on Monday.';
   return isWant(allowance)
-    ? 'Holding off until Monday keeps the gap there.'
+    ? 'Going easy until Monday keeps that from growing.'
     : 'If that’s what you need in a week, the budget is the thing to change.';
 }
 
@@ -20,7 +20,7 @@ const over = ({ nameIs, noun, gap, spent, allowed, ...allowance }) => ({
   kind: 'overspend',
   stakeCents: -allowance.leftCents,
   title: say`${nameIs} ${gap} over ${allowance.category ? 'budget' : 'your limit'}`,
-  body: say`${nameIs} at ${spent} this week, ${gap} over your ${allowed} ${noun}. ${nextStep(allowance)}`,
+  body: say`${nameIs} at ${spent} this week, ${gap} over your ${allowed} ${noun}. ${explainFixedCosts(allowance) ?? suggestNextStep(allowance)}`,
 });
 
 /** Only wants are carried forward: Monday's rent or grocery run won't come again on Tuesday. */

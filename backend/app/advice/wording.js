@@ -5,7 +5,10 @@ import { sentencesOf, supportedBy } from './fact-check.js';
 import { amountsIn, convertNumberWords } from './numbers.js';
 import { withoutSecrets } from './privacy.js';
 
-const PATIENCE_MS = 10_000;
+const TIMEOUT_MS = 10_000;
+
+/** A period and a space, except after an abbreviation in a name such as "Mr. Pickle's". */
+const SENTENCE_BOUNDARY = /(?<=\.)(?<!\b(?:[A-Z]|Mrs?|Dr|St|Jr|Bros|Co)\.) /;
 
 /** Small models follow an example far better than they follow instructions. */
 const LESSON = [
@@ -46,8 +49,8 @@ function isFaithful(sentences, body) {
 }
 
 /** The model words what happened. The step that follows is kept, since small models garble it. */
-async function reword(language, { body }, signal) {
-  const [opening] = body.text.split(/(?<=\.) /);
+async function rewordFinding(language, { body }, signal) {
+  const [opening] = body.text.split(SENTENCE_BOUNDARY);
   const reply = await language.complete({
     messages: [...LESSON, { role: 'user', content: `Note: ${withoutSecrets(opening)}` }],
     maxTokens: 60,
@@ -68,10 +71,10 @@ export async function wordFindings({ gateways: { language }, log }, findings) {
   const texts = findings.map(({ body }) => body.text);
   if (!language) return texts;
 
-  const signal = AbortSignal.timeout(PATIENCE_MS);
+  const signal = AbortSignal.timeout(TIMEOUT_MS);
   try {
     for (const [index, finding] of findings.entries()) {
-      texts[index] = await reword(language, finding, signal);
+      texts[index] = await rewordFinding(language, finding, signal);
     }
   } catch (error) {
     if (!(error instanceof ServiceError)) throw error;

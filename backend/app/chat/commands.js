@@ -7,7 +7,7 @@ import { notFound, signedOut } from '../core/errors.js';
 import { defineDailyLimit } from '../core/limits.js';
 import { findReply, recentMessages } from './queries.js';
 import { writeReply } from './reply.js';
-import { summarize } from './summary.js';
+import { buildSummary } from './summary.js';
 
 export const questionLimit = defineDailyLimit({
   name: 'chat',
@@ -51,7 +51,7 @@ async function takeTurn(context, student, question) {
   ]);
   const finding =
     question.context_rec_id && findingAskedAbout(book, student.today, question.context_rec_id);
-  const summary = summarize(book, student.today);
+  const summary = buildSummary(book, student.today);
   const reply = await writeReply(context, { summary, finding, thread, text: question.text });
 
   const card = finding ? { title: finding.title.text, category: finding.category } : null;

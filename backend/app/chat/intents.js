@@ -53,7 +53,11 @@ const INTENT_RULES = [
     'cutBack',
     /\bcut (?:back|down|out)\b|\bspend less\b|\b(?:how|where) (?:(?:can|could|do) i|to) save\b(?! (?:up )?for)/,
   ],
-  ['cutBack', /\b(?:stop(?:ped)?|quit|skip(?:ped)?|too much|overspending)\b/, hasKnownSubject],
+  [
+    'cutBack',
+    /\b(?:stop(?:ped)?|quit|skip(?:ped)?|too much|overspending|do about)\b/,
+    hasKnownSubject,
+  ],
   ['cutBack', /\bwhat (?:can|could|should) i cut\b|\bwast(?:e|ing)\b|\bways to save\b/],
   ['goals', /\bgoals?\b|\bhave i saved\b|\bneed to save\b/],
   ['goals', /./, ({ goalId }) => Boolean(goalId)],

@@ -1,4 +1,5 @@
 /** Parses chat messages into structured questions, so that the server can compute the answer. */
+import { isWant } from '@quarterjar/rules/advice/subjects';
 import { foldText } from '@quarterjar/rules/text';
 import { classifyIntent } from './intents.js';
 import { getPreviousPeriod, parseFutureMonth, parsePeriods } from './periods.js';
@@ -25,6 +26,7 @@ const WORD_REPLACEMENTS = new Map(
 const FOLLOW_UP = /^(?:(?:ok|okay) )?(?:and|(?:what|how) about|what if)\b/;
 const PRICE_ONLY =
   /^(?:(?:its|it is|it costs|like|about|around|maybe) )*\d[\d ]*(?:dollars|bucks)?$/;
+const OBJECT_PRONOUN = /(?<=\b(?:on|about) )(?:it|this|that)\b(?! week| month)/i;
 const PREVIOUS_PERIOD = /\b(?:week|month|one) before\b|\bbefore that\b/;
 const RATE_UNITS = {
   day: /\b(?:a|per|each|every) day\b|\bdaily\b/,
@@ -99,4 +101,11 @@ export function parseQuestions(messages, summary) {
   const questions = [];
   for (const message of messages) questions.push(parseQuestion(message, questions.at(-1), summary));
   return questions;
+}
+
+/** Replaces "on it" or "about this" in `message` with the category of an overspend `finding`. */
+export function resolvePronoun(message, finding) {
+  const isAboutCategory =
+    finding?.kind === 'overspend' && finding.topic !== 'meal_plan' && isWant(finding);
+  return isAboutCategory ? message.replace(OBJECT_PRONOUN, finding.category) : message;
 }

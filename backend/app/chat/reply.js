@@ -6,7 +6,7 @@ import { answerStatus } from './allowance.js';
 import { computeAnswer } from './answers.js';
 import { distinct, figuresIn } from './labels.js';
 import { isEcho, promptFor } from './prompt.js';
-import { containsPhrase, parseQuestions } from './questions.js';
+import { containsPhrase, parseQuestions, resolvePronoun } from './questions.js';
 
 const MAX_SENTENCES = 6;
 const NO_ANSWER = 'I couldn’t answer that from your figures.';
@@ -52,15 +52,16 @@ async function askModel({ gateways, settings }, turn, facts) {
 /** Resolves to the reply's `text` and its labelled `figures`. */
 export async function writeReply(context, turn) {
   const { summary, finding, thread, text } = turn;
-  const asked = [...thread.filter(({ role }) => role === 'user'), { text }].map((question) =>
-    convertNumberWords(question.text),
-  );
+  const earlierMessages = thread
+    .filter(({ role }) => role === 'user')
+    .map((message) => message.text);
+  const messages = [...earlierMessages, resolvePronoun(text, finding)].map(convertNumberWords);
   // Earlier questions are answered afresh, so that a follow-up can't repeat a figure gone stale.
-  const [answer, ...earlier] = parseQuestions(asked, summary)
+  const [answer, ...earlier] = parseQuestions(messages, summary)
     .map((question) => computeAnswer(summary, question))
     .reverse();
 
-  const ownWords = asked.map((question) => quoted('From your message', question));
+  const ownWords = messages.map((question) => quoted('From your message', question));
   const sources = [
     join([answer, finding?.body]),
     join([...Object.values(summary.sections).flat(), ...earlier, ...ownWords]),

@@ -27,7 +27,7 @@ const labelled = (one) => say`${one.figures[0].label}: ${one}`;
 
 const line = (label, cents) => labelled(figure(label, cents));
 
-function pace(book, today) {
+function summarizeWeek(book, today) {
   const week = weekFigures(book, today);
   return [
     say`Today is ${formatDay(today, 'EEEE, MMM d, yyyy')}, with ${countOf(week.daysLeft, 'day')} left in the week.`,
@@ -64,7 +64,7 @@ function summarizeWeekdays(rows, today) {
 }
 
 /** Only subscriptions go by name, and a health bill shows only as part of the total. */
-function bills(book, today) {
+function summarizeBills(book, today) {
   const { standings, yearlyCents } = billFigures(book, today);
   if (standings.length === 0) return [];
   const dues = standings
@@ -79,14 +79,14 @@ function bills(book, today) {
 }
 
 /** `sections` are for the model. The rest is for working out answers on the server. */
-export function summarize(book, today) {
+export function buildSummary(book, today) {
   const range = getRecentDays(today, ADVICE_DAYS);
   const rows = spendingRows(book, range);
   const merchants = regularMerchants(book, range);
   const bodiesOn = (topic) => findingsOn(topic, book, today).map(({ body }) => body);
 
   const sections = {
-    'This week': pace(book, today),
+    'This week': summarizeWeek(book, today),
     'By category': summarizeCategories(rows, today),
     'By week': finishedWeeks(book, today, MAX_WEEKS).map((week) =>
       line(`Week of ${describeRange(week)}`, totalSpent(filterByPeriod(rows, week))),
@@ -100,7 +100,7 @@ export function summarize(book, today) {
       ),
     Goals: bodiesOn('goal').slice(0, MAX_GOALS),
     'Term runway': bodiesOn('runway'),
-    Bills: bills(book, today),
+    Bills: summarizeBills(book, today),
     Paybacks: bodiesOn('owed'),
     'Meal plan': mealPlanStandings(book, today),
     'Campus tips': book.tips.map(({ title, body }) => quoted(`Tip: ${title}`, `${title}: ${body}`)),

@@ -1,4 +1,5 @@
 /** From a recording to a draft. The audio stays in memory for the request and is never stored. */
+import { RECORDINGS_PER_DAY } from '@quarterjar/rules/voice';
 import { draftFrom } from '../capture/draft.js';
 import { defineDailyLimit } from '../core/limits.js';
 import { recentMerchants } from './queries.js';
@@ -6,12 +7,10 @@ import { readSpokenPurchase } from './reader/index.js';
 import { checkRecording } from './recording.js';
 import { transcribe } from './transcript.js';
 
-const RECORDINGS_A_DAY = 100;
-
 const dailyRecordings = defineDailyLimit({
   name: 'voice',
-  points: RECORDINGS_A_DAY,
-  message: `That’s today’s ${RECORDINGS_A_DAY} recordings. You can still add purchases by hand.`,
+  points: RECORDINGS_PER_DAY,
+  message: `That’s today’s ${RECORDINGS_PER_DAY} recordings. You can still add purchases by hand.`,
 });
 
 export async function parseVoice(context, student, bytes) {

@@ -15,7 +15,7 @@ import { AdviceCard } from './AdviceCard';
 import { ChatButton } from './ChatScreen';
 
 function describeLeft(left, online) {
-  if (!online) return 'Refresh needs a connection';
+  if (!online) return 'Needs a connection';
   if (left === 0) return 'No refreshes left today';
   return left ? `${countOf(left, 'refresh', 'refreshes')} left today` : '';
 }

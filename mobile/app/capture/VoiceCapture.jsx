@@ -1,5 +1,5 @@
 /** Say a purchase, and the editor opens with it filled in. */
-import { MAX_RECORDING_SECONDS } from '@quarterjar/rules/voice';
+import { MAX_RECORDING_SECONDS, RECORDINGS_PER_DAY } from '@quarterjar/rules/voice';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -70,7 +70,7 @@ const Controls = ({ voice }) => (
         {voice.progress ? 'Listening…' : 'Hold to record'}
       </Text>
       <Text center size="caption" color="muted">
-        Your audio is never kept.
+        Up to {RECORDINGS_PER_DAY} a day. Your audio is never kept.
       </Text>
     </Stack>
     <Row>
@@ -97,7 +97,7 @@ export function VoiceCapture() {
         screen={TITLE}
         icon="mic-off-outline"
         title="The microphone is off"
-        message="Allow microphone access in Settings to log a purchase by saying it."
+        message="Allow microphone access in Settings to say your purchases."
       />
     );
   }

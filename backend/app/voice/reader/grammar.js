@@ -17,14 +17,14 @@ export const UNMEASURED = String.raw`(?! ${MEASURE}(?!\S))`;
 
 const GLUE = exactly`
   ${ARTICLE}|${DOLLARS}|cents?|percent|,|\$
-  |i|im|ive|id|ill|me|myself|we|us|you|your|he|she|they|them|it|its|thats|there|here|which|who|what
+  |i|im|ive|id|ill|me|mine|myself|we|us|you|your|he|she|they|them|it|its|thats|there|here|which|who|what
   |and|or|but|so|then|also|too|plus|because|cause|since|while|when|where|if|as|than|though|not|no
   |at|from|to|for|on|in|into|of|off|with|without|by|via|through|over|near|after|before|during|until
   |between|up|out|back|down|about|around|including|instead|per|each|apiece|total|altogether|all|both
   |is|are|am|was|were|be|been|being|have|has|had|did|do|can|could|would|will|get|gets|got|getting
   |buy|bought|buying|purchased|spend|spent|spending|pay|paid|paying|costs?|charged|came|comes|ran
   |grab|grabbed|picked|ordered|went|go|going|stopped|took|dropped|blew|ended|ate|saw|gave|sent|put
-  |split|using|tipped|left|made|hit|log|add|record|treated|venmoed|zelled|booked|forgot|met|owes?
+  |split|using|tipped|left|made|hit|log|add|record|treated|venmoed|zelled|booked|forgot|met|owes?|remind
   |just|only|even|again|really|very|pretty|kinda|maybe|probably|almost|roughly|exactly|ish|earlier
   |okay|ok|hey|hi|yo|bro|dude|yeah|yes|oh|well|alright|anyway|please|thanks|ugh|honestly|basically|literally
   |finally|already|now|couple|few|bunch|worth|more|much|how|home|called|named|done|lets?|dont|didnt`;

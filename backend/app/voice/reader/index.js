@@ -7,7 +7,7 @@ import { claimShops } from './known-shops.js';
 import { claimMerchant } from './merchant.js';
 import { claimPrices } from './prices.js';
 import { settleScale } from './scale.js';
-import { addUp } from './total.js';
+import { computeTotal } from './total.js';
 import { toWords } from './words.js';
 
 const NOTHING = { merchant: null, amount_cents: null, date: null, items: [] };
@@ -27,7 +27,7 @@ export function readSpokenPurchase(transcript, { today, ownMerchants = [] }) {
   const prices = claimPrices(words);
   const merchant = claimMerchant(words, shops);
   const items = findItems(words);
-  const total = addUp(words, settleScale(words, prices, { merchant, items }), items);
+  const total = computeTotal(words, settleScale(words, prices, { merchant, items }), items);
 
   const amounts = [total, ...prices].flatMap(({ cents, orCents }) => [cents, orCents]);
   const heard = { source: 'voice', transcript, amounts: amounts.filter(Boolean) };

@@ -11,7 +11,7 @@ const ONLY_A_CORRECTION = exactly`(?:(?:,|<correction>|it|was|the)(?: |$))+`;
 const titled = (text) =>
   text.replace(/(?<!\S)(?!(?:of|and|the|de) )\p{Ll}+(?!\S*\p{Lu})/gu, capitalize);
 
-function spell(words, { from, to, known }) {
+function formatMerchantName(words, { from, to, known }) {
   if (known) return `${known.name} ${titled(textOf(words, { from: known.to, to }))}`.trim();
   // A trailing number word becomes digits ("Pho 88") unless it is one capitalized digit ("Round One").
   const last = words[to - 1];
@@ -43,5 +43,5 @@ export function claimMerchant(words, shops) {
     if (words[shop.from].role === 'shop' && isPlain(words[shop.to])) claim(words, shop, undefined);
   }
   claim(words, best, 'merchant');
-  return { name: spell(words, best), sure, known: Boolean(best.known) };
+  return { name: formatMerchantName(words, best), sure, known: Boolean(best.known) };
 }

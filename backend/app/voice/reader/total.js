@@ -27,7 +27,7 @@ function toLines(prices, items) {
 }
 
 /** Returns `{cents, sure, items}`, with `cents` null when no price was said. */
-export function addUp(words, saidPrices, saidItems) {
+export function computeTotal(words, saidPrices, saidItems) {
   const prices = sortPrices(words, saidPrices);
   const ofKind = (...kinds) => prices.filter(({ kind }) => kinds.includes(kind));
   const [share, total, charges] = [
