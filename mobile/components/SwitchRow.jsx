@@ -14,8 +14,8 @@ export function SwitchRow({ value, onChange, disabled, ...row }) {
           value={value}
           disabled={disabled}
           trackColor={{ true: colors.leaf, false: colors.placeholder }}
-          thumbColor={colors.raised}
-          activeThumbColor={colors.raised}
+          thumbColor={colors.switchThumb}
+          activeThumbColor={colors.switchThumb}
           onValueChange={onChange}
         />
       }

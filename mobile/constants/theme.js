@@ -25,6 +25,7 @@ const TOKENS = {
   field: ['#F5F5F5', '#262A27'],
   /** Discs, tags and buttons that sit on a coloured card. */
   raised: ['#FFFFFF', '#121413'],
+  switchThumb: ['#FFFFFF', '#F3F4F2'],
   track: ['#1111111A', '#FFFFFF24'],
   ringTrack: ['#E2F8FB', '#2A5F66'],
   cream: ['#FFF4D6', '#3A3012'],
