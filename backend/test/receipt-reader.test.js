@@ -62,6 +62,16 @@ test('a date in the future, or one that never was, is left out', () => {
   }
 });
 
+for (const dateText of ['Date:24-Sep-26', '24-09-2026', 'Date: 09 24/26', 'Sep 24.261037 AM']) {
+  test(`"${dateText}" parses as September 24`, () => {
+    assert.equal(read(DINER.replace('10/06/2026', dateText)).date, '2026-09-24');
+  });
+}
+
+test('a package count before a price is not a date', () => {
+  assert.equal(read('SWABS 80CT     1.25\nTotal          1.25').date, null);
+});
+
 test('text that is no receipt gives an empty reading', () => {
   for (const text of ['', 'Lost cat\nSince 10/01/2026\nCall 530 555 0134\nReward $50']) {
     assert.equal(summary(read(text)), '- | - | -');

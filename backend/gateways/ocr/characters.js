@@ -9,7 +9,7 @@ const LATIN = /^[!-~\p{Script=Latin}]$/u;
 const PLAIN_FORMS = { '×': 'x', '‘': "'", '’': "'", '`': "'", '—': '-', '–': '-' };
 const [FAINT_SPACE, PLAIN_SPACE] = [0.05, 0.25];
 /** Digits and narrow letters, which a monospaced font separates even without a space. */
-const WIDE_GAP_PAIR = /[\d.,]{2}|[il][a-z1]|[a-z][il]/;
+const WIDE_GAP_PAIR = /[\d.,]{2}|[il][a-z1]|[a-z][il]|[FLT]I/;
 const BLANK = { index: 0, sign: '' };
 
 /** The model's classes are a blank, then the dictionary's entries, then a space. */

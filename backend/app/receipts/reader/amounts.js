@@ -28,11 +28,13 @@ const TAIL = String.raw`(?<tail>[ )-]{0,3}(?:USD|[A-Za-z]{1,2}\d?|(?<=\W)\d)?[^\
 
 /** From the plainest form to the most damaged. Each has an optional `dollars` and a `fraction`. */
 const FORMS = [
-  [0, String.raw`(?<![\d.,]\d|\d)(?<dollars>\d{1,2},\d{3}|\d{0,5}) ?[.,] ?(?<fraction>\d\d)`],
+  [0, String.raw`(?<!\d${DIGIT}?)(?<dollars>\d{1,2},\d{3}|\d{0,5}) ?[.,] ?(?<fraction>\d\d)`],
   [
     0.2,
     String.raw`(?<dollars>(?:\d|(?<![a-zA-Z])${DIGIT})${DIGIT}{0,3}) ?[.,]+ ?(?<fraction>${DIGIT}{2})`,
   ],
+  // A price followed by a department code: "$3.99 102".
+  [0.3, String.raw`\$(?<dollars>\d{1,4})\.(?<fraction>\d\d) ?\d{2,3}`],
   [
     0.6,
     String.raw`(?<![\d/:#-])(?<dollars>\d${DIGIT}{0,2})[-: '](?<fraction>\d${DIGIT})(?! ?[AaPp])`,
@@ -87,6 +89,7 @@ function amountIn(row, index, { cost, pattern }, usesDollarSigns) {
     damage: cost,
     hasMinus: /(?<![-\w])-\$? ?$|^\(\$?$/.test(before) || /^ ?-/.test(tail),
     inBrackets: /\S.*\([^)]*$/.test(before) && tail.includes(')'),
+    isUnitPrice: /\.\d\d ?\/?ea$/i.test(row.text),
     right: run.right,
   };
 }

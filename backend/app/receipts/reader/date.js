@@ -8,7 +8,7 @@ import { day as daySchema } from '@quarterjar/rules/schemas/fields';
 const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const MONTH_NAME = `(?<month>${MONTHS.join('|')})[a-z]{0,6}`;
 const TIME = String.raw`(?:[01]?\d|2[0-3]):[0-5]\d`;
-const ENDS = String.raw`(?=${TIME}|(?![\d:]))`;
+const ENDS = String.raw`(?=${TIME}|\d{3,4} ?[ap]m|(?![\d:]))`;
 const YEAR = String.raw`(?<year>20\d\d|\d\d)${ENDS}`;
 
 /** Each printed form, with how surely it is a date. */
@@ -16,15 +16,20 @@ const FORMS = [
   [3, String.raw`(?<!\d)(?<year>20\d\d)([/.-])(?<month>\d\d?)\2(?<day>\d\d?)`],
   [3, String.raw`(?<month>1[0-2]|0\d|(?<!\d)\d\d?) ?/ ?(?<day>\d\d?) ?/ ?${YEAR}`],
   [3, String.raw`${MONTH_NAME}[ .]*(?!20[1-3]\d\b)(?<day>\d\d?)(?:st|nd|rd|th)?[ ,.'"/-]*${YEAR}`],
-  [3, String.raw`(?<![\d:])(?<day>\d\d?)[ /-]?${MONTH_NAME}[ ,.'/-]*${YEAR}`],
-  [2, String.raw`(?<month>1[0-2]|0\d|(?<![\d-])\d)([.-])(?<day>\d\d?)\2${YEAR}(?!-)`],
-  // With a smudged time after it, or a slash read as a 7 or a 1.
+  [3, String.raw`(?<!\d:?)(?<day>\d\d?)[ /-]?${MONTH_NAME}[ ,.'/-]*${YEAR}`],
+  [2, String.raw`(?<month>1[0-2]|0\d|(?<![\d-])\d\d?)([.-])(?<day>\d\d?)\2${YEAR}(?!-)`],
+  // With a smudged time after it, or a slash read as a 7, a 1 or a space.
   [1, String.raw`(?<month>1[0-2]|0?\d)/(?<day>\d\d?)/(?<year>20[0-3]\d|\d\d)`],
-  [1, String.raw`(?:(?<!\d)(?=\d*/)|(?<=date\W{0,2}))(?<month>\d\d?)[/71](?<day>\d\d)[/71]${YEAR}`],
+  [
+    1,
+    String.raw`(?:(?<!\d)(?=\d*/)|(?<=date\W{0,2}))(?<month>\d\d?)[/71 ](?<day>\d\d)[/71]${YEAR}`,
+  ],
 ].map(([weight, form]) => ({ weight, pattern: new RegExp(form, 'gi') }));
 
 /** Deadlines for returns, surveys and coupons. */
 const ANOTHER_DAY = /exp|valid|until|thru|through|return|\bby\b|before|\bends?\b|since/i;
+/** A package count before a price, as in "SWABS 80CT 1.25", which would parse as October 1. */
+const COUNT_AND_PRICE = /\d[0O]CT \d+[.-]\d\d/i;
 const EARLIEST_DAY = '2000-01-01';
 const realDay = daySchema();
 
@@ -38,6 +43,7 @@ const mendDigits = (text) =>
   text
     .replace(/(?<=[\d/])[Oo](?=[\d/])|\b[Oo](?=\d\/)/g, '0')
     .replace(/(?<=[\d/])[Il](?=[\d/])|\b[Il](?=\d?\/\d)/g, '1')
+    .replace(/(?<=[\d/])B(?=[\d/])/g, '8')
     .replace(/0(?=ct)|(?<=n)0(?=v)/gi, 'o')
     .replace(/(?<=fe)8/gi, 'b')
     .replace(/(?<=ju)[1I]/gi, 'l');
@@ -45,6 +51,7 @@ const mendDigits = (text) =>
 function sightingIn({ text }, today) {
   const isPossible = (day) => day >= EARLIEST_DAY && day <= today && realDay.safeParse(day).success;
   if (ANOTHER_DAY.test(text.replace(/express/i, ''))) return [];
+  if (COUNT_AND_PRICE.test(text)) return [];
   for (const { weight, pattern } of FORMS) {
     const day = [...mendDigits(text).matchAll(pattern)]
       .map(({ groups }) => toDay(groups))

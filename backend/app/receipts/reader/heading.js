@@ -1,7 +1,7 @@
 /** The names that a receipt offers for its merchant, scored by where and how they are printed. */
 import { withoutTail } from '@quarterjar/rules/descriptors';
 import { median } from '@quarterjar/rules/lists';
-import { foldText } from '@quarterjar/rules/text';
+import { foldText, merchantKey } from '@quarterjar/rules/text';
 import { VENUES } from '../../capture/shops.js';
 import { listOf } from '../../capture/word-lists.js';
 import { isAddress, PHONE, withoutTown } from './addresses.js';
@@ -16,7 +16,7 @@ const NEVER_IN_A_NAME = anyWordOf(`server, cashier, tbl, guests?, chk, ticket, r
   customer, copy, reprint, duplicate, register, trans, transaction, terminal, manager, mgr, tel,
   phone, fax, dine ?in, ^take ?out, ^carry ?out, ^to ?go, for here, pick ?up, drive ?thru, delivery,
   qty, item, survey, feedback, chance, please, thanks?, welcome, hours, visit, code, member, rewards,
-  approved, purchase, credit, debit, visa, sale, ^(?:store|table|order|check|date|time|pump)`);
+  approved, purchase, credit, debit, visa, sale, ^bill$, ^(?:store|table|order|check|date|time|pump)`);
 const SELDOM_IN_A_NAME = anyWordOf(
   'table, check, order, time, total, win, your?, our, us, we, open, free',
 );
@@ -30,15 +30,21 @@ const namesVenue = (name) =>
     .split(' ')
     .some((word) => VENUES.has(word));
 
-const isOnlyVenue = (name) =>
-  foldText(name)
-    .split(/ (?:and )?/)
-    .every((word) => VENUES.has(word));
+const GENERIC_WORDS =
+  listOf(`and, american, asian, chinese, french, greek, indian, italian, japanese,
+  korean, mediterranean, mexican, thai, vietnamese, seafood, sushi, steak, family, cuisine, food,
+  grille, house`);
+const GENERIC_NAME = new RegExp(`^(?:${[...VENUES.keys(), ...GENERIC_WORDS].join('|')})+$`);
+
+/** Whether `name` is only a type of business, like "Mexican Restaurant". Spaces are ignored. */
+const isGenericName = (name) => GENERIC_NAME.test(merchantKey(name));
 
 /** A text as a name, without its store number or "LLC". Null when it cannot be one. */
 function asName(text) {
   const head = withoutTail(mendLetters(text).replace(/^[^\p{L}\d]+/u, ''));
-  const name = head.replace(/(?:LLC|[^\p{L}\d.')])+$/u, '').replace(/ ?' ?(?=s\b)/i, "'");
+  const name = head
+    .replace(/(?:LLC| check| receipt?|[^\p{L}\d.')])+$/iu, '')
+    .replace(/ ?' ?(?=s\b)/i, "'");
   const isWordy = letterCount(name) >= Math.max(3, name.length / 2);
   return isWordy && !NEVER_IN_A_NAME.test(name) && !name.includes(':') ? name : null;
 }
@@ -56,7 +62,7 @@ const scoreOfPrint = (row, page) =>
 
 const scoreOfWording = (name, row) =>
   (namesVenue(name) ? 1 : 0) -
-  (isOnlyVenue(name) ? 3 : 0) -
+  (isGenericName(name) ? 3 : 0) -
   (SELDOM_IN_A_NAME.test(name) ? 3 : 0) -
   (letterCount(name) < 5 ? 1 : 0) -
   (/\d[:/]\d\d|^\(/.test(row.text) ? 2 : 0);
@@ -68,13 +74,24 @@ function scoreOfPlace(index, contactRow, names) {
   return (rowsToContact < 0 ? -2.5 : rowsToContact <= 3 ? 2 : 0.5) - 0.8 * Math.min(earlier, 3);
 }
 
+/** OCR often reads one word of a logo, above the full name in plain text. */
+function isLogoFragment(name, namesBelow) {
+  if (!name || name.includes(' ')) return false;
+  const word = foldText(name);
+  return namesBelow.some((other) => other && foldText(other).split(' ').slice(1).includes(word));
+}
+
 function headingNames(heading, page) {
   const contactRow = heading.findIndex(
     (row, index) => isAddress(row, index, heading) || PHONE.test(row.text),
   );
-  const names = heading.map((row, index) =>
-    isAddress(row, index, heading) || WEB.test(row.text) ? null : asName(row.text),
-  );
+  const names = heading
+    .map((row, index) =>
+      isAddress(row, index, heading) || WEB.test(row.text) ? null : asName(row.text),
+    )
+    .map((name, index, all) =>
+      isLogoFragment(name, all.slice(index + 1, Math.max(0, contactRow))) ? null : name,
+    );
 
   return heading.flatMap((row, index) => {
     if (!names[index]) return [];
@@ -93,8 +110,8 @@ function headingNames(heading, page) {
     if (!below) return offer(names[index]);
 
     // A name may take two rows, as "Luigi's" over "Restaurant" surely does.
-    const both = `${row.text} ${below}`;
-    const runsOn = /^the$|(?:&|\band|\bof)$/i.test(row.text) || isOnlyVenue(below);
+    const both = `${mendLetters(row.text)} ${below}`;
+    const runsOn = /^the$|(?:&|\band|\bof)$/i.test(row.text) || isGenericName(below);
     return runsOn ? offer(both) : [offer(names[index]), offer(both, -2.5)];
   });
 }

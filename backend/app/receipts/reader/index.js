@@ -27,11 +27,13 @@ function bestLayout(runs) {
   return layouts.sort((a, b) => a.cost - b.cost)[0];
 }
 
+const isLegibleTotal = ({ kind, damage }) => kind === 'total' && damage < 0.5;
+
 /** `usualMerchants` are names from the student's own history. */
 export function readReceipt(runs, { today, usualMerchants = [] }) {
   const { rows, lines, tally } = bestLayout(runs);
   const text = { source: 'receipt', transcript: textOf(rows) };
-  const firstPrice = lines.find((line) => line.damage === 0);
+  const firstPrice = lines.find((line) => line.damage === 0 || isLegibleTotal(line));
   if (!firstPrice && !tally.isBorneOut) return { ...text, ...NOTHING };
 
   const merchant = findMerchant(

@@ -64,7 +64,8 @@ function toItem({ line, cents }, rows) {
 /** A lone charge between subtotal and total, of a tax's size, is the tax however its label read. */
 function withTaxNamed(charges, total) {
   const [extra, ...others] = charges.filter(({ isExtra, line }) => isExtra || line.kind === 'tax');
-  const isUnnamed = others.length === 0 && ['item', 'aside', 'number'].includes(extra?.line.kind);
+  const isUnnamed =
+    others.length === 0 && ['item', 'aside', 'number', 'total'].includes(extra?.line.kind);
   const isTax = isUnnamed && extra.cents > 0 && extra.cents < total * MAX_TAX_RATE;
   return charges.map((charge) => ({
     ...charge,
@@ -79,12 +80,13 @@ export function listItems({ charges, total }, rows) {
     const cents = sumCents(named, (charge) => (charge.kind === kind ? charge.cents : 0));
     return cents === 0 ? [] : [{ name, price_cents: cents, qty: 1 }];
   };
-  const purchases = named.filter(({ kind }) => !['tax', 'tip'].includes(kind));
+  const purchases = named.filter(
+    ({ kind, cents }) => cents !== 0 && !['tax', 'tip'].includes(kind),
+  );
   if (purchases.length === 0)
     return total && FUEL_PUMP.test(textOf(rows)) ? [createFuelItem(total, rows)] : [];
-  return [
-    ...purchases.map((charge) => toItem(charge, rows)),
-    ...summed('tax', 'Tax'),
-    ...summed('tip', 'Tip'),
-  ];
+
+  const items = purchases.map((charge) => toItem(charge, rows));
+  const pricesIncludeTax = sumCents(purchases, ({ cents }) => cents) === total;
+  return pricesIncludeTax ? items : [...items, ...summed('tax', 'Tax'), ...summed('tip', 'Tip')];
 }

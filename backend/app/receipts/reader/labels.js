@@ -33,7 +33,7 @@ const KINDS = Object.entries({
     /discount|\bdisc\b|coupon|\bcpn\b|promo|saving|saved|\bcomps?\b|\boff$|\boffer\b|markdown|\bvoid/,
   fuel: /fuel ?(?:sale|total|amount)|total ?fuel/,
   due: /(?:grand|final|order|check) ?total|(?:total|amount|amt|bal|balance) ?due|^due$|to ?pay|please ?pay|pay this|total (?:with|w|incl\w*|after) /,
-  tax: /tax(?!abl|i \w)|\b(?:tx|txtl|hst|gst|pst|vat|stax)$|^[ti]a[xk]$/,
+  tax: /tax(?!abl|i \w)|\b(?:tx|txtl|hst|gst|pst|vat|stax)$|^[ti]a[xk]$|^(?:\w\w )?(?:state|county|city|local)$|^\w\w sales$/,
   tip: /gratuity|\bgrat\b|^(?:\w |add |added |auto |card |total )?tips?(?: amount| added)?$|(?:service|svc|srv|serv) ?(?:charge|chg|chrg)|^service$/,
   total:
     /total|^ttl?$|^tl$|\btot[l]?$|balance|^(?:sale |purchase )?(?:amount|amt)$|^(?:sale|purchase)$/,

@@ -8,6 +8,11 @@ const RATE_WORDS = /\b(?:at|for|x|ea|each|lbs?|oz|kg|gal|wt|qty)\b/g;
 const TIP_PERCENT = /(?<![\d.])(?:1[0-9]|2[0-5]|30)(?:\.0+)? ?%/;
 const TIP_ADVICE = /suggest|guide|recommend|convenience(?! ?fee)/i;
 
+/** In "Subtotal 21.98 Tax 1.70" the row's amount is the tax. */
+const SUBTOTAL_BEFORE_TAX = /^sub.*\.\d\d (?=[ti]ax)/i;
+const SEAT_HEADING = /^\W*(?:seat|guest) ?#?\d+\W*$/i;
+const SUMMARY_KINDS = ['subtotal', 'tax', 'total'];
+
 export const isNameless = (label) => letterCount(wordsOf(label).replace(RATE_WORDS, '')) < 2;
 
 function signed({ readings, hasMinus }, kind) {
@@ -25,7 +30,7 @@ function toLine(rows, amounts, row) {
   const amount = amounts[row];
   const isUnderName = isNameless(amount.label) && row > 0 && !(amounts[row - 1]?.damage < 0.5);
   const label = isUnderName ? `${rows[row - 1].text} ${amount.label}` : amount.label;
-  const kind = kindOf(label);
+  const kind = kindOf(label.replace(SUBTOTAL_BEFORE_TAX, ''));
   return {
     ...amount,
     row,
@@ -40,7 +45,12 @@ function toLine(rows, amounts, row) {
 function isAside(line, index, lines, rows) {
   const others = [lines[index - 1], lines[index + 1]].filter(Boolean);
   const indent = Math.max(...others.map((other) => other.right)) - line.right;
-  return line.inBrackets || /@$/.test(line.label) || indent > 3 * rows[line.row].height;
+  return (
+    line.inBrackets ||
+    line.isUnitPrice ||
+    /@$/.test(line.label) ||
+    indent > 3 * rows[line.row].height
+  );
 }
 
 /** The kind of `lines[index]`, corrected by the adjacent lines. */
@@ -72,6 +82,16 @@ function withoutSuggestedTips(lines, rows) {
   return lines.filter((line) => !(offers.includes(line) && isAdvice(line)));
 }
 
+/** A split check has a summary for each seat and then one for the table. Only the last is kept. */
+function removeSeatSummaries(lines, rows) {
+  const seatCount = rows.filter(({ text }) => SEAT_HEADING.test(text)).length;
+  const subtotals = lines.filter(({ kind }) => kind === 'subtotal');
+  if (seatCount < 2 || subtotals.length <= seatCount) return lines;
+  return lines.filter(
+    ({ row, kind }) => row >= subtotals.at(-1).row || !SUMMARY_KINDS.includes(kind),
+  );
+}
+
 /** Cash handed over, less the change, is one more statement of the total. */
 function settleChange(line, index, lines) {
   if (line.kind !== 'change') return line;
@@ -88,5 +108,5 @@ export function findLines(rows) {
     .map((line, index, all) => ({ ...line, kind: resolveKind(index, all, rows) }))
     .flatMap(settleChange)
     .filter((line) => line.readings[0].cents !== 0);
-  return withoutSuggestedTips(lines, rows);
+  return withoutSuggestedTips(removeSeatSummaries(lines, rows), rows);
 }

@@ -36,6 +36,7 @@ const COSTS = {
 
 const [ITEMS, SUBTOTALLED, TOTALLED] = [0, 1, 2];
 const WITHOUT_TOTAL = 4;
+const REPEATED_PRICE_PENALTIES = [2, 3, 2];
 const SHRINKING = 2;
 const SMUDGED_TOTAL = 2.5;
 /** A tally this far behind the cheapest is dropped, as are all but the best few at each stage. */
@@ -72,6 +73,10 @@ const restated = (tally, line, cents, cost, isBorneOut) => ({
 const isSmudgedTotal = ({ isBorneOut, sum }, { kind, readings: [{ cents }] }) =>
   isBorneOut && ['total', 'due'].includes(kind) && editDistance(`${sum}`, `${cents}`) === 1;
 
+/** A named line that only repeats the previous amount is more likely another item than a sum. */
+const isRepeatedPrice = ({ stage, open }, { kind, isBare }) =>
+  kind === 'item' && !isBare && (open === 0 || (stage === ITEMS && open === 1));
+
 function choices(tally, line) {
   const next = [{ ...tally, cost: tally.cost + costOf(tally, line, 'skip') * (1 - line.damage) }];
   if (isSmudgedTotal(tally, line)) {
@@ -90,10 +95,8 @@ function choices(tally, line) {
     });
 
     if (cents === tally.sum) {
-      // Two things at one price are likelier than a sum of one line that isn't labelled as such.
-      const isRepeat =
-        line.kind === 'item' && !line.isBare && tally.stage === ITEMS && tally.open < 2;
-      next.push(restated(tally, line, cents, costTo('agree') + (isRepeat ? 2 : 0), true));
+      const penalty = isRepeatedPrice(tally, line) ? REPEATED_PRICE_PENALTIES[tally.stage] : 0;
+      next.push(restated(tally, line, cents, costTo('agree') + penalty, true));
     } else if (cents > 0 && cost < 2) {
       next.push(restated(tally, line, cents, costTo('override') + surpriseOf(tally, cents), false));
     }
@@ -132,7 +135,7 @@ export function tallyUp(lines) {
       const isTotalled = tally.stage === TOTALLED && tally.open === 0;
       return isTotalled ? tally : { ...tally, cost: tally.cost + WITHOUT_TOTAL, isBorneOut: false };
     })
-    .sort((a, b) => a.cost - b.cost);
+    .sort((a, b) => a.cost - b.cost || b.stage - a.stage);
   const charges = chargesUpTo(best.charge);
   const hasTotal = best.stage > ITEMS || charges.some(({ line }) => line.kind === 'fuel');
   const cashBack = sumCents(charges, ({ line, cents }) => (line.kind === 'cashBack' ? cents : 0));
