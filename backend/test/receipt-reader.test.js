@@ -62,7 +62,13 @@ test('a date in the future, or one that never was, is left out', () => {
   }
 });
 
-for (const dateText of ['Date:24-Sep-26', '24-09-2026', 'Date: 09 24/26', 'Sep 24.261037 AM']) {
+for (const dateText of [
+  'Date:24-Sep-26',
+  '24-09-2026',
+  'Lane 2009/24/26',
+  'Date: 09 24/26',
+  'Sep 24.261037 AM',
+]) {
   test(`"${dateText}" parses as September 24`, () => {
     assert.equal(read(DINER.replace('10/06/2026', dateText)).date, '2026-09-24');
   });

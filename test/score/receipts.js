@@ -20,7 +20,7 @@ if (!folder) {
 
 /** "Costco" is right for "Costco Wholesale", and the other way round. */
 function isSameMerchant(read, labelled) {
-  const [shorter, longer] = [read ?? '', labelled]
+  const [shorter, longer] = [read ?? '', labelled ?? '']
     .map(merchantKey)
     .sort((a, b) => a.length - b.length);
   return shorter === longer || (shorter.length >= 4 && longer.includes(shorter));

@@ -13,7 +13,8 @@ const YEAR = String.raw`(?<year>20\d\d|\d\d)${ENDS}`;
 
 /** Each printed form, with how surely it is a date. */
 const FORMS = [
-  [3, String.raw`(?<!\d)(?<year>20\d\d)([/.-])(?<month>\d\d?)\2(?<day>\d\d?)`],
+  // Up to 2012 this form is ambiguous: "2011/07/24" is usually "20" merged with "11/07/24".
+  [3, String.raw`(?<!\d)(?!20(?:0\d|1[0-2])/)(?<year>20\d\d)([/.-])(?<month>\d\d?)\2(?<day>\d\d?)`],
   [3, String.raw`(?<month>1[0-2]|0\d|(?<!\d)\d\d?) ?/ ?(?<day>\d\d?) ?/ ?${YEAR}`],
   [3, String.raw`${MONTH_NAME}[ .]*(?!20[1-3]\d\b)(?<day>\d\d?)(?:st|nd|rd|th)?[ ,.'"/-]*${YEAR}`],
   [3, String.raw`(?<!\d:?)(?<day>\d\d?)[ /-]?${MONTH_NAME}[ ,.'/-]*${YEAR}`],
@@ -42,7 +43,7 @@ function toDay({ year, month, day }) {
 const mendDigits = (text) =>
   text
     .replace(/(?<=[\d/])[Oo](?=[\d/])|\b[Oo](?=\d\/)/g, '0')
-    .replace(/(?<=[\d/])[Il](?=[\d/])|\b[Il](?=\d?\/\d)/g, '1')
+    .replace(/(?<=[\d/])[Il](?=[\d/])|(?:\b[Il]|!)(?=\d?\/\d)/g, '1')
     .replace(/(?<=[\d/])B(?=[\d/])/g, '8')
     .replace(/0(?=ct)|(?<=n)0(?=v)/gi, 'o')
     .replace(/(?<=fe)8/gi, 'b')

@@ -18,7 +18,7 @@ const NEVER_IN_A_NAME = anyWordOf(`server, cashier, tbl, guests?, chk, ticket, r
   qty, item, survey, feedback, chance, please, thanks?, welcome, hours, visit, code, member, rewards,
   approved, purchase, credit, debit, visa, sale, ^bill$, ^(?:store|table|order|check|date|time|pump)`);
 const SELDOM_IN_A_NAME = anyWordOf(
-  'table, check, order, time, total, win, your?, our, us, we, open, free',
+  'table, check, order, time, total, win, your?, our, us, we, open, free, here',
 );
 
 const WEB = /www|\.(?:com|net|org)|@\w|http/i;
@@ -53,7 +53,7 @@ function asName(text) {
 function strayness({ confidence, slope, left, right }, page) {
   const offCentre = Math.max(0, left - page.centre, page.centre - right) / page.lineHeight;
   const askew = Math.max(0, Math.abs(slope) - 0.1);
-  return 12 * Math.max(0, 0.9 - confidence) + 10 * askew + Math.min(offCentre, 1.5);
+  return 12 * Math.max(0, 0.95 - confidence) + 10 * askew + Math.min(offCentre, 1.5);
 }
 
 const scoreOfPrint = (row, page) =>
@@ -123,7 +123,7 @@ const greetedNames = (rows) =>
     const isCutOff = !greeted && /(?:to|at|choosing)$/i.test(text);
     const [sentence] = (isCutOff ? (rows[index + 1]?.text ?? '') : greeted).split(/!|\.\s|^\./);
     const name = asName(sentence);
-    return name && !/^(?:with|us\b|our\b|today|again|here)/i.test(name) ? { name, score: 3.5 } : [];
+    return name && !/^(?:with|us\b|our\b|today|again|here)/i.test(name) ? { name, score: 5 } : [];
   });
 
 /** `[{name, score}]`, from the rows above the first price and from greetings anywhere. */

@@ -7,6 +7,8 @@ import { findMerchant } from './merchant.js';
 import { layoutsOf, textOf } from './rows.js';
 import { tallyUp } from './tally.js';
 
+const MISSING_TOTAL_COST = 2.5;
+
 const NOTHING = {
   merchant: null,
   amount_cents: null,
@@ -22,7 +24,8 @@ function bestLayout(runs) {
     const lines = findLines(rows);
     const tally = tallyUp(lines);
     const bare = lines.filter((line) => line.isBare && line.kind !== 'number');
-    return { rows, lines, tally, cost: tally.cost + bare.length + rank / 5 };
+    const missingTotalCost = tally.total === null ? MISSING_TOTAL_COST : 0;
+    return { rows, lines, tally, cost: tally.cost + missingTotalCost + bare.length + rank / 5 };
   });
   return layouts.sort((a, b) => a.cost - b.cost)[0];
 }

@@ -25,6 +25,7 @@ const SLOGANS = [
 
 const MIN_SCORE = 0.5;
 const SURE_SCORE = 3.5;
+const KNOWN_NAME_BONUS = 4.5;
 /** A shorter known name, such as "Panda" or "Metro", also opens the names of other shops. */
 const DISTINCT_LENGTH = 6;
 /** A known name this long counts for a little wherever it is mentioned. */
@@ -71,7 +72,7 @@ export function findMerchant(rows, firstPricedRow, usualMerchants) {
         (score > 1 && domains.some((domain) => domain.includes(key.slice(0, 6)))));
     return {
       name: knownName ?? nameCase(name),
-      score: score + (knownName ? 3 : 0) + (isEchoed ? 2 : 0),
+      score: score + (knownName ? KNOWN_NAME_BONUS : 0) + (isEchoed ? 2 : 0),
     };
   };
 
@@ -86,7 +87,7 @@ export function findMerchant(rows, firstPricedRow, usualMerchants) {
       [...known]
         .filter(([key]) => key.length >= MENTION_LENGTH && wholeKey.includes(key))
         .map(([, name]) => name),
-      -2,
+      1 - KNOWN_NAME_BONUS,
     ),
   ]
     .map(weigh)

@@ -27,7 +27,7 @@ const COSTS = {
   tax:      { add: [0, 0, 0.5],     skip: [1, 1, 0],     agree: 0,              override: NEVER },
   tip:      { add: [0, 0, 0.2],     skip: [1, 1, 0],     agree: 0,              override: NEVER },
   cashBack: { add: 0.5,             skip: 0,             agree: NEVER,          override: NEVER },
-  subtotal: { add: 4,               skip: 2,             agree: -5,             override: [0.5, 1.5, 2.5] },
+  subtotal: { add: 4,               skip: [2.5, 2, 2],   agree: -5,             override: [0.5, 1.5, 2.5] },
   total:    { add: 3,               skip: [2, 3, 1],     agree: -6,             override: [0.5, 0.5, 2] },
   due:      { add: NEVER,           skip: [4, 4, 2],     agree: -6,             override: [0.5, 0.5, 1.5] },
   payment:  { add: [2, 4, 4],       skip: 0,             agree: -4,             override: [2, 2, 4] },
@@ -135,7 +135,7 @@ export function tallyUp(lines) {
       const isTotalled = tally.stage === TOTALLED && tally.open === 0;
       return isTotalled ? tally : { ...tally, cost: tally.cost + WITHOUT_TOTAL, isBorneOut: false };
     })
-    .sort((a, b) => a.cost - b.cost || b.stage - a.stage);
+    .sort((a, b) => a.cost - b.cost);
   const charges = chargesUpTo(best.charge);
   const hasTotal = best.stage > ITEMS || charges.some(({ line }) => line.kind === 'fuel');
   const cashBack = sumCents(charges, ({ line, cents }) => (line.kind === 'cashBack' ? cents : 0));
