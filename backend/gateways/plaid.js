@@ -39,7 +39,7 @@ export function createPlaid(settings) {
   }
 
   return {
-    /** Starts a Hosted Link session. With an `accessToken` it re-authenticates that Item. */
+    /** Starts a Hosted Link session; with `accessToken`, in update mode for that Item. */
     createLink: ({ userId, accessToken, webhookUrl, completionUrl, inAuthSheet }) =>
       call('linkTokenCreate', {
         client_name: 'Quarterjar',
@@ -53,7 +53,7 @@ export function createPlaid(settings) {
         ...(inAuthSheet && { redirect_uri: settings.PLAID_REDIRECT_URI }),
         webhook: webhookUrl,
         ...(accessToken
-          ? { access_token: accessToken }
+          ? { access_token: accessToken, update: { account_selection_enabled: true } }
           : { products: ['transactions'], transactions: { days_requested: HISTORY_DAYS } }),
       }),
 

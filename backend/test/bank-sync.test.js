@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { createPlaid } from '../gateways/plaid.js';
 import { coffee, holdCalls, lunch, studentWithBank } from './support/banks.js';
-import { assertRefused, serverForFile } from './support/server.js';
+import { assertRefused, eventually, serverForFile } from './support/server.js';
 
 const server = await serverForFile();
 const SHOPPING = { merchant_name: 'Target', code: 'GENERAL_MERCHANDISE_SUPERSTORES' };
@@ -38,6 +38,24 @@ test('syncs that wait on Plaid hold no connection, and together insert a row onc
 
   await Promise.all(syncs);
   assert.equal((await stored()).length, 2);
+});
+
+test('a slow refresh cannot move the cursor back after a webhook sync', async () => {
+  const { bank, login, sync, stored } = await studentWithBank(server);
+  const readCursor = () => server.db('bank_items').where({ id: bank.id }).pluck('sync_cursor');
+  login.add(lunch());
+  const heldCall = holdCalls(login, '/item/get');
+  const slowRefresh = sync();
+  await heldCall.arrived;
+  login.add(coffee());
+  await login.notify();
+  await eventually(async () => assert.equal((await stored()).length, 2));
+  const expectedCursor = await readCursor();
+
+  heldCall.release();
+  await slowRefresh;
+
+  assert.deepEqual(await readCursor(), expectedCursor);
 });
 
 test('a call that Plaid never answers times out', async () => {

@@ -137,6 +137,26 @@ test('an expired login needs re-authentication until the next good sync; an outa
   assert.deepEqual([repaired.id, repaired.status, login.items.size], [bank.id, 'active', 1]);
 });
 
+test('a re-authentication link enables account selection', async () => {
+  const { student, bank } = await studentWithBank(server);
+  const { url } = await student.post('/banks/link-token', { bank_id: bank.id });
+  assert.deepEqual(plaid.linkAt(url).request.update, { account_selection_enabled: true });
+});
+
+test('an account selected during re-authentication is added to the same bank', async () => {
+  const { student, bank, login } = await studentWithBank(server, [lunch()]);
+  login.accounts.push({ index: 1, name: 'Visa', mask: '0932', type: 'credit', balance: 4.5 });
+  login.add(coffee({ account: 1 }));
+
+  const link = await passLink(server, student, login, { bank_id: bank.id });
+  const { accounts } = await student.post('/banks', link);
+
+  assert.deepEqual(
+    accounts.map(({ mask }) => mask),
+    ['4410', '0932'],
+  );
+});
+
 test('a slow failure cannot undo a later good sync', async () => {
   const { login, sync } = await studentWithBank(server);
   const held = holdCalls(login, '/transactions/sync');

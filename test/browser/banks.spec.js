@@ -74,9 +74,9 @@ test('Home follows a pending charge, an import, old data and an expired login', 
   login.updateStatus = 'HISTORICAL_UPDATE_COMPLETE';
   login.reachedAt = '2026-10-05T10:00:00Z';
   await login.expire();
-  await phone.sees(`Your ${BANK} login has expired.`);
+  await phone.sees(`Your login at ${BANK} has expired.`);
   await throughLink(phone, 'Sign in again', `Sign in to ${BANK}`);
-  await phone.seesNo(`Your ${BANK} login has expired.`);
+  await phone.seesNo(`Your login at ${BANK} has expired.`);
   await phone.sees(/last updated 2 days ago/);
 });
 

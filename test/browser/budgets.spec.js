@@ -88,3 +88,14 @@ test('a check-in with a note is made offline, and extends the streak', async ({
     .poll(async () => (await student.list('/check-ins')).slice(3))
     .toMatchObject([{ date: '2026-10-07', mood: 'rough', note: 'Parking ticket' }]);
 });
+
+test('Home and Budgets both start the week on Monday in a US locale', async ({ phone, server }) => {
+  const student = await server.signUp();
+  await student.buy({ amount_cents: 40_00, date: '2026-10-04' });
+  await student.buy({ amount_cents: 10_00, date: '2026-10-05' });
+  await phone.open(student);
+  await phone.sees('$90 left');
+
+  await phone.openTab('Budgets');
+  await expect(phone.button('Weekly limit, $90 left, $10 of $100')).toBeVisible();
+});

@@ -88,3 +88,14 @@ test('an empty range says so, and the summaries step back a week at a time', asy
   await phone.sees('No spending the week before');
   await expect(phone.button('Earlier week')).toBeDisabled();
 });
+
+test('a category with a net refund has no donut slice', async ({ phone, server }) => {
+  const student = await server.signUp();
+  await student.buy({ amount_cents: 10_00, category: 'food' });
+  await student.buy({ amount_cents: 10_00, category: 'groceries' });
+  await student.buy({ amount_cents: -45_00, category: 'groceries' });
+  await phone.open(student);
+  await phone.openTab('Insights');
+
+  await expect.poll(() => measureFoodShare(phone)).toBe(1);
+});

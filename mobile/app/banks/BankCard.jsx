@@ -32,6 +32,7 @@ export function BankCard({ bank }) {
   const { unlink, unlinking } = useUnlink(bank);
   const button = { small: true, grow: true, variant: 'raised', disabled: !useOnline() };
   const { institution_name: name, last_synced_at: syncedAt } = bank;
+  const needsSignIn = bank.status !== 'active' || bank.login_ends_soon;
 
   return (
     <Card color="mist" gap={10} role="group" aria-label={name}>
@@ -51,6 +52,7 @@ export function BankCard({ bank }) {
       <Row wrap>
         <Button
           {...button}
+          variant={needsSignIn ? 'primary' : 'raised'}
           title={bank.status === 'unlinked' ? 'Link again' : 'Sign in again'}
           onPress={() => reconnect(bank)}
         />

@@ -9,9 +9,9 @@ export const reconnect = ({ id, status }) =>
   openModal(LinkScreen, status === 'unlinked' ? {} : { bankId: id });
 
 const BANNERS = {
-  expired: (name) => ({ message: `Your ${name} login has expired.`, action: 'Sign in again' }),
+  expired: (name) => ({ message: `Your login at ${name} has expired.`, action: 'Sign in again' }),
   disconnected: (name) => ({ message: `${name} is no longer connected.`, action: 'Link again' }),
-  expiring: (name) => ({ message: `Your ${name} login expires soon.`, action: 'Sign in again' }),
+  expiring: (name) => ({ message: `Your login at ${name} expires soon.`, action: 'Sign in again' }),
   importing: (name) => ({
     tone: 'info',
     icon: 'cloud-download',

@@ -63,6 +63,7 @@ function Comparison({ entry, bankRow }) {
       )}
       <Text size="small" color="muted">
         Merge leaves one purchase: the bank’s, with your category, note, items and receipt.
+        {bankRow.pending && ' It’s still pending, so it counts once it posts.'}
       </Text>
     </>
   );

@@ -18,7 +18,7 @@ function LinkStep({ link, onLinked }) {
       <EmptyState
         icon="checkmark-done"
         title={link.failure.message}
-        message="A second link would count everything twice. If it has stopped updating, sign in again."
+        message="A second link would count everything twice. Sign in again to add another account, or if it has stopped updating."
         action="Sign in again"
         onAction={() => swapModal(LinkScreen, { bankId: link.failure.fields.bank_id, onLinked })}
       />

@@ -6,9 +6,10 @@ import { Row, Stack } from '../../components/Layout';
 import { LEVEL_COLORS, Ring } from '../../components/Progress';
 import { Text } from '../../components/Text';
 
-const RING_SIZE = 128;
-/** What the ring and the padding around it take of the screen's width. */
-const TAKEN_WIDTH = RING_SIZE + 80;
+/** The page padding, card padding and column gap, in total. */
+const HORIZONTAL_SPACING = 80;
+
+const getRingSize = (screenWidth) => (screenWidth < 360 ? 108 : 128);
 
 /** Sets an amount as large as a width allows, since amounts never truncate. */
 const fitting = (text, width) => ({
@@ -31,6 +32,7 @@ function Pace({ leftCents, safePerDayCents, daysLeft }) {
 export function WeekCard({ week }) {
   const { spentCents, limitCents, leftCents, pendingCents, keptOutCents, level } = week;
   const { width } = useWindowDimensions();
+  const ringSize = getRingSize(width);
   const spent = money(spentCents);
   const standing = leftCents < 0 ? `${money(-leftCents)} over` : `${money(leftCents)} left`;
 
@@ -38,13 +40,18 @@ export function WeekCard({ week }) {
     <Card color="aqua">
       <Row wrap gap={16} style={{ justifyContent: 'center' }}>
         <Ring
-          size={RING_SIZE}
+          size={ringSize}
           label={`${spent} of ${money(limitCents)} spent this week`}
           color={LEVEL_COLORS[level]}
           fraction={spentCents / limitCents}
           faintFraction={pendingCents / limitCents}
         >
-          <Text amount size="title" allowFontScaling={false} style={fitting(spent, 84)}>
+          <Text
+            amount
+            size="title"
+            allowFontScaling={false}
+            style={fitting(spent, ringSize * 0.66)}
+          >
             {spent}
           </Text>
           <Text amount size="caption" maxFontSizeMultiplier={1.2}>
@@ -52,7 +59,7 @@ export function WeekCard({ week }) {
           </Text>
         </Ring>
         <Stack gap={2} style={{ flexGrow: 1, flexBasis: 110 }}>
-          <Text size="title" style={fitting(standing, width - TAKEN_WIDTH)}>
+          <Text size="title" style={fitting(standing, width - ringSize - HORIZONTAL_SPACING)}>
             {standing}
           </Text>
           <Pace {...week} />

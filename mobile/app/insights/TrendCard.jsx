@@ -26,7 +26,7 @@ export function TrendCard({ trend: { totalCents, perDayCents, days } }) {
           {formatMoney(totalCents)}
         </Text>
         <Text amount size="small" color="muted">
-          {formatMoney(perDayCents)} a day
+          {totalCents < 0 ? 'After refunds' : `${formatMoney(perDayCents)} a day`}
         </Text>
       </Row>
       <Text size="caption" bold={index >= 0} color={index >= 0 ? 'ink' : 'muted'}>

@@ -14,7 +14,7 @@ export function BanksRow() {
       lines={1}
       onPress={() => openModal(LinkedBanks)}
     >
-      {banks.some(({ status }) => status === 'needs_reauth') && (
+      {banks.some(({ status }) => status !== 'active') && (
         <Tag title="Needs you to sign in" color="amberText" />
       )}
     </ListRow>
