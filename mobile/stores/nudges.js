@@ -14,7 +14,7 @@ export const markShown = (ledger, { id }) =>
 export async function showNudges(ledger) {
   const signedIn = () => useSession.getState().ledger === ledger;
   const waiting = listPendingNudges(ledger.store.getState().book, dateToDay(new Date()));
-  // Read afresh: once permission is withdrawn, the system drops a notification without a word.
+  // Do not use the cached permission: after revocation, scheduling succeeds but displays nothing.
   if (waiting.length === 0 || (await refreshPermission()) !== 'granted') return;
 
   for (const nudge of waiting) {

@@ -4,6 +4,7 @@ import { isAnyOf } from '../core/database.js';
 import { touchedIds } from '../core/write.js';
 import { remergeEntries, restoreEntries } from '../duplicates/merging.js';
 import { refile } from '../merchant-rules/refile.js';
+import { copyEditsToPostedRows } from './copy-edits.js';
 import { identifyRows } from './identify-rows.js';
 
 /** All that the bank decides about a row. The rest is the student's, and no sync writes it. */
@@ -105,9 +106,7 @@ export async function storeUpdate(context, scope, bankId, update) {
     scope,
     idsOf((row) => row.withdrawn_at && living.has(row)),
   );
-  await removeRows(
-    context,
-    scope,
-    idsOf((row) => row.gone && !row.withdrawn_at && !living.has(row)),
-  );
+  const removedIds = idsOf((row) => row.gone && !row.withdrawn_at && !living.has(row));
+  await removeRows(context, scope, removedIds);
+  await copyEditsToPostedRows(context, scope, removedIds);
 }
