@@ -8,10 +8,17 @@ import { withoutRepeats } from './settling.js';
 /** The kinds of record that `keptOutIds` reads. */
 export const KEPT_OUT_KINDS = ['bills', 'exclusions'];
 
+/** A Map from Monday to that week's rows. `weekOf` is slow, so it runs once for each day. */
+function groupByWeek(rows) {
+  const days = [...new Set(rows.map((row) => row.date))];
+  const mondayByDay = new Map(days.map((day) => [day, weekOf(day).from]));
+  return groupBy(rows, (row) => mondayByDay.get(row.date));
+}
+
 /** Each week is matched by itself, so a book that holds only that week gives the same answer. */
 function keptOutPayments(bills, transactions) {
   if (!bills.some((bill) => bill.kept_out)) return [];
-  return [...groupBy(transactions, (row) => weekOf(row.date).from)].flatMap(([monday, rows]) => {
+  return [...groupByWeek(transactions)].flatMap(([monday, rows]) => {
     const paid = billDues(bills, withoutRepeats(rows), weekOf(monday))
       .filter((due) => due.bill.kept_out)
       .flatMap((due) => due.rows.map((row) => row.id));

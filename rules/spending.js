@@ -50,7 +50,8 @@ export function limitRows(book, range) {
   const rows = charges(book, range);
   const keptOut = range ? keptOutAround(book, range) : keptOutIds(book);
   const limited = rows.filter((row) => !keptOut.has(row.id));
-  const covered = new Set(book.transactions.map((row) => row.duplicate_of));
+  const duplicates = book.transactions.filter((row) => row.duplicate_of);
+  const covered = new Set(duplicates.map((row) => row.duplicate_of));
   return {
     counted: limited.filter((row) => !row.pending),
     pending: limited.filter((row) => row.pending && row.spent_cents > 0 && !covered.has(row.id)),

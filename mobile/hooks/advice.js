@@ -1,17 +1,12 @@
 /** Recommendations: what to show, dismissing one, and asking for new ones. */
 import { currentAdvice } from '@quarterjar/rules/advice/current';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useDeferredValue, useMemo } from 'react';
 import { toastSuccess } from '../stores/toast';
-import { useApi, useBook, useLedger, useOnline } from './data';
+import { useApi, useDeferredFigures, useLedger, useOnline } from './data';
 import { useToday } from './today';
 
 /** Checked against the same book as the ring, a moment after it, so that a save never waits. */
-export function useAdvice() {
-  const book = useDeferredValue(useBook());
-  const today = useToday();
-  return useMemo(() => currentAdvice(book, today), [book, today]);
-}
+export const useAdvice = () => useDeferredFigures(currentAdvice);
 
 /** It is sent as a DELETE, which the outbox counts as done if a newer run got there first. */
 export function useDismiss() {

@@ -10,8 +10,7 @@ import { randomUUID } from 'expo-crypto';
 import { useMemo } from 'react';
 import { askToNotify } from '../stores/notifications';
 import { toastSuccess } from '../stores/toast';
-import { useApi, useLedger, useOnline, useRecords } from './data';
-import { useDeferredFigures } from './deferredFigures';
+import { useApi, useDeferredFigures, useLedger, useOnline, useRecords } from './data';
 import { useSubmitForm } from './form';
 import { useCalendar } from './term';
 

@@ -1,7 +1,8 @@
 import { weekOf } from '@quarterjar/rules/days';
 import { keptOutAround, mealPlanRowIds, paybackRowIds } from '@quarterjar/rules/spending';
 import { ownShareIn } from '@quarterjar/rules/splits';
-import { useBook } from './data';
+import { useShallow } from 'zustand/react/shallow';
+import { useLedgerState } from './data';
 
 /** Every row of a list asks, so each book's answers are worked out once. */
 const lookups = new WeakMap();
@@ -28,4 +29,5 @@ function lookUp(book, row) {
 }
 
 /** The reasons that a transaction may count for less than its amount. */
-export const useCounting = (transaction) => lookUp(useBook(), transaction);
+export const useCounting = (transaction) =>
+  useLedgerState(useShallow((state) => lookUp(state.book, transaction)));

@@ -7,8 +7,11 @@ import { merchantKey } from '@quarterjar/rules/text';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { overlay } from '../stores/ledger/book';
-import { useApi, useBook, useLedgerState, useOnline } from './data';
+import { useApi, useDeferredBook, useDeferredLedgerState, useLedgerState, useOnline } from './data';
 import { useToday } from './today';
+
+const selectConfirmedTransactions = (state) => state.records.transactions;
+const selectOutbox = (state) => state.outbox;
 
 function useOlderPages(filters, since) {
   const api = useApi();
@@ -29,9 +32,9 @@ function useOlderPages(filters, since) {
 
 /** The fetched rows with all that has happened to them since, as far back as has been fetched. */
 function useOlderRows({ data, hasNextPage }, since) {
-  const confirmed = useLedgerState((state) => state.records.transactions);
-  const outbox = useLedgerState((state) => state.outbox);
-  const { transactions } = useBook();
+  const confirmed = useDeferredLedgerState(selectConfirmedTransactions);
+  const outbox = useDeferredLedgerState(selectOutbox);
+  const { transactions } = useDeferredBook();
 
   return useMemo(() => {
     const fetched = data?.pages.flatMap((page) => page.data) ?? [];
@@ -60,7 +63,8 @@ function matching(rows, { q, category, source }) {
 
 /** `lines` is a flat list: a `{day, spentCents}` heading, then that day's transactions. */
 export function useHistory(filters) {
-  const book = useBook();
+  // The list stays mounted behind Home. Deferring its inputs lets the ring be drawn first.
+  const book = useDeferredBook();
   const since = keptSince(useToday());
   const pages = useOlderPages(filters, since);
   const older = useOlderRows(pages, since);

@@ -7,8 +7,7 @@ import { randomUUID } from 'expo-crypto';
 import { confirm } from '../stores/modals';
 import { toastSuccess } from '../stores/toast';
 import { useCampuses } from './campuses';
-import { useLedger, useProfile, useRecords } from './data';
-import { useDeferredFigures } from './deferredFigures';
+import { useDeferredFigures, useLedger, useProfile, useRecords } from './data';
 import { useSubmitForm } from './form';
 import { useToday } from './today';
 

@@ -2,7 +2,7 @@ import { rankTips } from '@quarterjar/rules/tips';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 import { useKeptTips } from '../stores/tips';
-import { useApi, useFigures, useLedgerState, useOnline } from './data';
+import { useApi, useDeferredFigures, useLedgerState, useOnline } from './data';
 
 const FRESH_FOR_MS = 60 * 60_000;
 
@@ -32,5 +32,5 @@ export function useTips() {
     },
     [known],
   );
-  return { tips: useFigures(ranked), loading: isLoading, retry: refetch };
+  return { tips: useDeferredFigures(ranked), loading: isLoading, retry: refetch };
 }

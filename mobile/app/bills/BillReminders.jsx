@@ -1,7 +1,7 @@
 import { billReminders } from '@quarterjar/rules/bills/reminders';
 import { dayToDate } from '@quarterjar/rules/days';
 import { useMemo } from 'react';
-import { useDeferredFigures } from '../../hooks/deferredFigures';
+import { useDeferredFigures } from '../../hooks/data';
 import { useReminders } from '../../hooks/reminders';
 
 const atNoon = ({ day, ...words }) => ({ ...words, at: dayToDate(day), tab: 'Budgets' });

@@ -4,7 +4,7 @@ import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { Segmented } from '../../components/Segmented';
-import { useInsight } from '../../hooks/insights';
+import { useDeferredFigures } from '../../hooks/data';
 import { useRefresh } from '../../hooks/refresh';
 import { openModal } from '../../stores/modals';
 import { AddSheet } from '../transactions/AddSheet';
@@ -16,7 +16,7 @@ const RANGES = TREND_DAYS.map((value) => ({ value, title: `${value} days` }));
 
 export function InsightsScreen() {
   const [dayCount, setDayCount] = useState(TREND_DAYS[0]);
-  const trend = useInsight(trendFigures, dayCount);
+  const trend = useDeferredFigures(trendFigures, dayCount);
 
   return (
     <Screen title="Insights" refresh={useRefresh()}>

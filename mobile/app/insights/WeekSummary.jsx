@@ -9,7 +9,7 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Row, Stack } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { useInsight } from '../../hooks/insights';
+import { useDeferredFigures } from '../../hooks/data';
 
 function Change({ cents }) {
   if (cents === null) return <Text size="small">No spending the week before</Text>;
@@ -26,7 +26,7 @@ function Change({ cents }) {
 
 export function WeekSummary() {
   const [weeksAgo, setWeeksAgo] = useState(1);
-  const week = useInsight(weekSummary, weeksAgo);
+  const week = useDeferredFigures(weekSummary, weeksAgo);
   const { range, totalCents, keptOutCents, changeCents, top, hasEarlier } = week;
   const isNewcomer = weeksAgo === 1 && !hasEarlier && totalCents === 0 && !top;
 

@@ -2,14 +2,14 @@ import { formatMoney } from '@quarterjar/rules/money';
 import { owedToYou } from '@quarterjar/rules/paybacks';
 import { countOf } from '@quarterjar/rules/text';
 import { ListRow } from '../../components/ListRow';
-import { useFigures } from '../../hooks/data';
+import { useDeferredFigures } from '../../hooks/data';
 import { useColors } from '../../hooks/theme';
 import { openModal } from '../../stores/modals';
 import { OwedScreen } from './OwedScreen';
 
 /** The way from the Budgets tab to what friends owe. */
 export function PaybacksCard() {
-  const { friends, owedCents } = useFigures(owedToYou);
+  const { friends, owedCents } = useDeferredFigures(owedToYou);
   const from = friends.length === 1 ? friends[0].name : countOf(friends.length, 'friend');
   return (
     <ListRow

@@ -5,12 +5,12 @@ import { knownMerchants } from '@quarterjar/rules/usuals';
 import { useRef, useState } from 'react';
 import { Chip, Chips } from '../../../components/Chip';
 import { Field } from '../../../components/Field';
-import { useFigures } from '../../../hooks/data';
+import { useDeferredFigures } from '../../../hooks/data';
 
 const MAX_SUGGESTIONS = 3;
 
 export function MerchantField({ form }) {
-  const known = useFigures(knownMerchants);
+  const known = useDeferredFigures(knownMerchants);
   const [typedKey, setTypedKey] = useState('');
   /** The category that was filled in for the student, and the fields as they were before. */
   const remembered = useRef(null);
