@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { examples, sendExample } from './support/examples.js';
 import { everyRow } from './support/schema.js';
 import { connectedSocket } from '../../test/socket.js';
-import { assertRefused, eventually, PASSWORD, serverForFile } from './support/server.js';
+import { assertRefused, waitUntil, PASSWORD, serverForFile } from './support/server.js';
 
 const server = await serverForFile();
 
@@ -32,7 +32,7 @@ test('deleting an account empties every table that holds a student’s rows', as
   await student.delete('/account');
 
   // A job that was running at that moment leaves the queue when it ends.
-  await eventually(async () => assert.deepEqual(await stored(), atFirst));
+  await waitUntil(async () => assert.deepEqual(await stored(), atFirst));
 });
 
 test('deleting an account ends its sign-ins and sockets, and frees its address', async () => {

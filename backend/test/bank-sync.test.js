@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { createPlaid } from '../gateways/plaid.js';
 import { coffee, holdCalls, lunch, studentWithBank } from './support/banks.js';
-import { assertRefused, eventually, serverForFile } from './support/server.js';
+import { assertRefused, waitUntil, serverForFile } from './support/server.js';
 
 const server = await serverForFile();
 const SHOPPING = { merchant_name: 'Target', code: 'GENERAL_MERCHANDISE_SUPERSTORES' };
@@ -49,7 +49,7 @@ test('a slow refresh cannot move the cursor back after a webhook sync', async ()
   await heldCall.arrived;
   login.add(coffee());
   await login.notify();
-  await eventually(async () => assert.equal((await stored()).length, 2));
+  await waitUntil(async () => assert.equal((await stored()).length, 2));
   const expectedCursor = await readCursor();
 
   heldCall.release();

@@ -5,7 +5,7 @@ import { passLink } from '../../dev/link-bank.js';
 import { catchUp } from '../app/banks/catch-up.js';
 import { coffee, holdCalls, lunch, studentWithBank } from './support/banks.js';
 import { everyRow } from './support/schema.js';
-import { assertRefused, eventually, serverForFile } from './support/server.js';
+import { assertRefused, waitUntil, serverForFile } from './support/server.js';
 
 const server = await serverForFile({
   settings: { PLAID_REDIRECT_URI: 'https://quarterjar.test/bank' },
@@ -74,7 +74,7 @@ test('racing polls and a webhook exchange the token once; the webhook alone is e
       ...Array.from({ length: polls }, () => student.post('/banks', { link_id: id })),
     ]);
 
-    await eventually(async () => assert.equal((await student.list('/transactions')).length, 1));
+    await waitUntil(async () => assert.equal((await student.list('/transactions')).length, 1));
     assert.equal((await student.list('/banks')).length, 1);
     assert.equal(login.items.size, 1);
   }
@@ -104,7 +104,7 @@ test('two links to one login that finish together leave one Item', async () => {
   const answers = await Promise.all(links.map((link) => student.send('POST', '/banks', link)));
 
   assert.deepEqual(answers.map(({ status }) => status).sort(), [201, 409]);
-  await eventually(() => assert.equal(login.items.size, 1));
+  await waitUntil(() => assert.equal(login.items.size, 1));
 });
 
 test('a bank is importing until its history is in, even when the first sync fails', async () => {
@@ -117,7 +117,7 @@ test('a bank is importing until its history is in, even when the first sync fail
     Object.assign(login, { error: null, updateStatus: 'HISTORICAL_UPDATE_COMPLETE' });
     await runWaitingJobs();
 
-    await eventually(async () => assert.equal((await student.list('/banks'))[0].importing, false));
+    await waitUntil(async () => assert.equal((await student.list('/banks'))[0].importing, false));
     assert.equal((await student.list('/transactions')).length, 1);
   }
 });
@@ -170,11 +170,11 @@ test('a slow failure cannot undo a later good sync', async () => {
 test('webhooks bring new rows, and news of the login', async () => {
   const { student, bank, login, sync, stored, shownBank } = await studentWithBank(server);
   const becomes = (field, value) =>
-    eventually(async () => assert.equal((await shownBank())[field], value));
+    waitUntil(async () => assert.equal((await shownBank())[field], value));
 
   login.add(lunch());
   assert.deepEqual(await login.notify(), [200]);
-  await eventually(async () => assert.equal((await stored()).length, 1));
+  await waitUntil(async () => assert.equal((await stored()).length, 1));
 
   await login.expire();
   await becomes('status', 'needs_reauth');
@@ -262,7 +262,7 @@ test('deleting the account removes its Items, whatever Plaid answers at that mom
 
   down.login.intercept = null;
   await runWaitingJobs();
-  await eventually(() => assert.equal(down.login.items.size, 0));
+  await waitUntil(() => assert.equal(down.login.items.size, 0));
 });
 
 test('no answer, log line or stored row holds an access token or the secret', async () => {
@@ -288,7 +288,7 @@ test('the periodic round makes up for a lost webhook, and drops old holds', asyn
 
   await catchUp(server.context);
 
-  await eventually(async () => assert.equal((await shownBank()).data_as_of, login.reachedAt));
+  await waitUntil(async () => assert.equal((await shownBank()).data_as_of, login.reachedAt));
   const kept = await server.db('transactions').where({ user_id: student.id }).pluck('merchant');
   assert.deepEqual(kept, ['Campus Cafe']);
 });

@@ -7,7 +7,7 @@ import fc from 'fast-check';
 import { payBack, splitWith } from '../../dev/split.js';
 import { PAGE_SIZE } from '../app/export/queries.js';
 import { coffee, lunch, studentWithBank } from './support/banks.js';
-import { eventually, serverForFile, TODAY } from './support/server.js';
+import { waitUntil, serverForFile, TODAY } from './support/server.js';
 
 const server = await serverForFile();
 
@@ -146,7 +146,7 @@ test('a reader who stalls holds no connection, and the rest of the history is no
   const [response] = await once(get(`${server.url}/transactions.csv`, { headers }), 'response');
   // A second export, read to its end, gives the first all the time that it could use.
   await student.get('/transactions.csv');
-  await eventually(() => assert.equal(server.db.client.pool.numUsed(), 0));
+  await waitUntil(() => assert.equal(server.db.client.pool.numUsed(), 0));
   response.destroy();
   await student.get('/profile');
 

@@ -4,14 +4,14 @@ import { test } from 'node:test';
 import { features } from '../app/features.js';
 import { examples, sendExample } from './support/examples.js';
 import { rowsMentioning } from './support/schema.js';
-import { assertRefused, eventually, serverForFile } from './support/server.js';
+import { assertRefused, waitUntil, serverForFile } from './support/server.js';
 
 const server = await serverForFile();
 const routes = features.flatMap((feature) => feature.routes ?? []);
 const UUID = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/g;
 
 const jobsDone = () =>
-  eventually(async () =>
+  waitUntil(async () =>
     assert.deepEqual(await server.db('graphile_worker.jobs').whereRaw('run_at <= now()'), []),
   );
 

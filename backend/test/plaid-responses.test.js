@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
 import { fetchUpdate } from '../app/banks/fetch-update.js';
 import { holdCalls, lunch, studentWithBank } from './support/banks.js';
-import { assertRefused, eventually, serverForFile } from './support/server.js';
+import { assertRefused, waitUntil, serverForFile } from './support/server.js';
 
 const server = await serverForFile();
 const { plaid } = server.standIns;
@@ -29,7 +29,7 @@ for (const [missingField, overrides] of Object.entries({
 
     assertRefused(await pollLink(), 409);
     assert.equal((await stored()).length, 1);
-    await eventually(() => assert.equal(login.items.size, 1));
+    await waitUntil(() => assert.equal(login.items.size, 1));
   });
 }
 
@@ -80,7 +80,7 @@ test('ITEM_LOCKED sets needs_reauth', async () => {
 test('login_ends_soon is cleared when the login expires and is repaired outside the app', async () => {
   const { login, sync, shownBank } = await studentWithBank(server);
   await login.notify('ITEM', 'PENDING_DISCONNECT');
-  await eventually(async () => assert.equal((await shownBank()).login_ends_soon, true));
+  await waitUntil(async () => assert.equal((await shownBank()).login_ends_soon, true));
   login.error = 'ITEM_LOGIN_REQUIRED';
   await sync();
 

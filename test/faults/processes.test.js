@@ -6,7 +6,7 @@ import getPort from 'get-port';
 import { connect } from '../../backend/app/core/database.js';
 import { holdCalls, lunch } from '../../backend/test/support/banks.js';
 import { connectedSocket } from '../socket.js';
-import { eventually } from '../../backend/test/support/server.js';
+import { waitUntil } from '../../backend/test/support/server.js';
 import { createClient } from '../../dev/client.js';
 import { createScratchDatabase } from '../../dev/database.js';
 import { linkBank } from '../../dev/link-bank.js';
@@ -41,7 +41,7 @@ async function strikeMidWrite(work, fault) {
   await db.transaction(async (trx) => {
     await trx.raw('lock table transactions in exclusive mode');
     ended = Promise.allSettled([work()]);
-    await eventually(async () =>
+    await waitUntil(async () =>
       assert.ok(
         await trx('pg_locks')
           .where({ granted: false })
@@ -84,7 +84,7 @@ test('two processes that start together share live updates, jobs, nudges and lim
 
   const { login } = await linkBank(first, student, { rows: [] });
   const jobsDone = () =>
-    eventually(async () =>
+    waitUntil(async () =>
       assert.deepEqual(await db('graphile_worker.jobs').whereRaw('run_at <= now()'), []),
     );
   await jobsDone();
@@ -147,15 +147,15 @@ test('when its database connections are cut, a server carries on, live updates a
     () => device.buy().then(device.sync),
     (trx) => trx.raw(cutOthers),
   );
-  await eventually(async () => assert.equal((await student.list('/transactions')).length, 1));
+  await waitUntil(async () => assert.equal((await student.list('/transactions')).length, 1));
 
   login.add(lunch({ amount: 30 }));
   await login.notify();
-  await eventually(async () => assert.equal((await student.list('/transactions')).length, 2));
+  await waitUntil(async () => assert.equal((await student.list('/transactions')).length, 2));
 
   let heard = false;
   socket.on('changed', () => (heard = true));
-  await eventually(async () => {
+  await waitUntil(async () => {
     await student.patch('/profile', {});
     assert.ok(heard);
   });

@@ -4,7 +4,7 @@ import { addDays } from '@quarterjar/rules/days';
 import { RECORD_KINDS } from '@quarterjar/rules/records';
 import fc from 'fast-check';
 import { recordQueries } from '../../backend/app/core/records.js';
-import { eventually, serverForFile, TODAY } from '../../backend/test/support/server.js';
+import { waitUntil, serverForFile, TODAY } from '../../backend/test/support/server.js';
 import { createDevice } from './device.js';
 
 const server = await serverForFile();
@@ -113,7 +113,7 @@ test('a 401, a 429, a 5xx and a stranger’s 4xx are no verdict on an entry', as
   assert.equal(device.state().trouble, 'busy');
 
   device.network = () => 'fine';
-  await eventually(async () => assert.equal((await student.list('/transactions')).length, 1));
+  await waitUntil(async () => assert.equal((await student.list('/transactions')).length, 1));
 });
 
 test('a Wi-Fi sign-in page that answers 200 to everything loses nothing', async (t) => {

@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { daysEnding, eachDay, weekdayOf } from '@quarterjar/rules/days';
 import { merchantKey } from '@quarterjar/rules/text';
-import { eventually, TODAY } from './server.js';
+import { waitUntil, TODAY } from './server.js';
 
 export const purchase = (date, merchant, category, amount_cents, more) => ({
   date,
@@ -31,6 +31,6 @@ export async function studentWith(server, purchases, profile) {
 }
 
 export const adviceJobsDone = ({ db }) =>
-  eventually(async () =>
+  waitUntil(async () =>
     assert.deepEqual(await db('graphile_worker.jobs').whereILike('task_identifier', '%advi%'), []),
   );

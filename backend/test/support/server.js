@@ -21,12 +21,12 @@ export function assertRefused({ status, body }, expectedStatus, field) {
 }
 
 /** Repeats a check until it stops throwing, for what a background job brings about. */
-export async function eventually(check, triesLeft = 400) {
+export async function waitUntil(check, remainingAttempts = 400) {
   try {
     return await check();
   } catch (error) {
-    if (triesLeft === 0) throw error;
+    if (remainingAttempts === 0) throw error;
     await setTimeout(50);
-    return eventually(check, triesLeft - 1);
+    return waitUntil(check, remainingAttempts - 1);
   }
 }
