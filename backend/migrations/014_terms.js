@@ -10,7 +10,9 @@ export const up = (db) =>
       expected jsonb not null,
       -- When the money on hand was counted: the student's own day, and the moment.
       counted_on date not null,
-      counted_at timestamptz(3) not null
+      counted_at timestamptz(3) not null,
+      -- The {id, amount_cents} of each row that was pending at counted_at.
+      counted_pending jsonb not null default '[]'
     );
     call track_changes('terms');
 

@@ -77,3 +77,14 @@ test('a balance in another currency is not offered as dollars', () => {
   const balances = { current: 900, iso_currency_code: 'CAD' };
   assert.equal(toAccount({ balances }).balance_cents, null);
 });
+
+test('an account transfer is the student’s own money unless it names aid, wages or rent', () => {
+  for (const [code, amount, name, expected] of [
+    ['TRANSFER_IN:ACCOUNT_TRANSFER', -100, 'ONLINE TRANSFER FROM SAV 2222', 'transfer own'],
+    ['TRANSFER_IN:ACCOUNT_TRANSFER', -2900, 'UC REGENTS DES:REFUND', 'transfer'],
+    ['TRANSFER_IN:ACCOUNT_TRANSFER', -400, 'ASUCLA PAYROLL', 'transfer'],
+    ['TRANSFER_OUT:ACCOUNT_TRANSFER', 700, 'BILL PAY TANDEM PROPERTIES', 'transfer'],
+  ]) {
+    assert.equal(filed(code, amount, name), expected, name);
+  }
+});

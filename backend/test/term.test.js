@@ -91,6 +91,28 @@ test('a purchase logged before the count is not taken off when the bank repeats 
   assert.equal((await student.list('/exclusions'))[0].transaction_id, merged.id);
 });
 
+async function startTermWithPendingCharge() {
+  const student = await server.signUp();
+  const charge = { id: 'pending', pending: true, name: 'DINER', amount: 20 };
+  const bank = await linkBank(server, student, { rows: [charge] });
+  await student.put('/term', TERM);
+  return { student, ...bank };
+}
+
+test('a tip on a charge that was pending at the count lowers the balance', async () => {
+  const { student, login, sync } = await startTermWithPendingCharge();
+  login.post('pending', { amount: 24 });
+  await sync();
+  assert.equal((await student.get('/term')).balance_cents, 2996_00);
+});
+
+test('a hold that was pending at the count returns to the balance when released', async () => {
+  const { student, login, sync } = await startTermWithPendingCharge();
+  login.remove('pending');
+  await sync();
+  assert.equal((await student.get('/term')).balance_cents, 3020_00);
+});
+
 test('a new term starts afresh with what the goals hold', async () => {
   const student = await server.signUp();
   await student.put('/term', { ...TERM, ends_on: TODAY });

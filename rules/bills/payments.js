@@ -1,6 +1,8 @@
 /** Which rows paid which bills. Dates and amounts wobble, and a bank rarely calls the rent "Rent". */
-import { addDays, isWithin } from '../days.js';
+import { addDays, daysBetween, isWithin } from '../days.js';
+import { groupBy } from '../lists.js';
 import { similarMerchants } from '../merchants.js';
+import { sumCents } from '../money.js';
 import { gapFrom, recordedAfter, settle } from '../settling.js';
 import { isRoundRise } from './prices.js';
 import { dueDates } from './schedule.js';
@@ -26,6 +28,14 @@ const UNFILED = ['transfer', 'other'];
 
 const TELLING_CENTS = 50_00;
 
+/** Students make few payments of this size, so the amount identifies the bill without its name. */
+const LARGE_BILL_CENTS = 200_00;
+
+/** The largest relative difference from a large bill's price, such as a portal's card fee. */
+const MAX_FEE_RATIO = 0.05;
+
+const isLargeBill = (bill) => bill.amount_cents >= LARGE_BILL_CENTS;
+
 /** Whether a charge is near enough to a bill's price to be all of it. */
 function isAboutPrice({ amount_cents: price, category }, cents) {
   if (!isUneven(category)) return gapFrom(price, cents) <= 0.35;
@@ -40,12 +50,32 @@ const paysInFull = (bill, cents) =>
 const isPart = (bill, cents) =>
   isUneven(bill.category) && cents < bill.amount_cents && cents * 10 >= bill.amount_cents;
 
-const goesByAnotherName = (bill, row) =>
-  row.amount_cents === bill.amount_cents &&
+const hasCompatibleCategory = (bill, row) =>
   !EVERYDAY_CATEGORIES.includes(row.category) &&
   (UNFILED.includes(row.category)
     ? bill.amount_cents >= TELLING_CENTS
     : row.category === bill.category);
+
+const goesByAnotherName = (bill, row) =>
+  gapFrom(bill.amount_cents, row.amount_cents) <= (isLargeBill(bill) ? MAX_FEE_RATIO : 0) &&
+  hasCompatibleCategory(bill, row);
+
+/** Payments to one payee that sum to a large bill's price, as Zelle's daily limit can require. */
+function findInstallments(bill, rows) {
+  if (!isLargeBill(bill)) return [];
+  const parts = rows.filter(
+    (row) =>
+      row.currency === 'USD' && isPart(bill, row.amount_cents) && hasCompatibleCategory(bill, row),
+  );
+  return [...groupBy(parts, (row) => row.merchant).values()].flatMap((payeeRows) =>
+    payeeRows.filter(({ date }) => {
+      const nearbyRows = payeeRows.filter(
+        (row) => Math.abs(daysBetween(date, row.date)) <= REACH[bill.cadence].near,
+      );
+      return sumCents(nearbyRows, (row) => row.amount_cents) === bill.amount_cents;
+    }),
+  );
+}
 
 /** Comparing names is the slow part, so each bill's record remembers its verdicts. */
 const verdictsByBill = new WeakMap();
@@ -62,11 +92,15 @@ const couldPay = (bill, row) =>
   (paysInFull(bill, row.amount_cents) || isPart(bill, row.amount_cents)) &&
   (bearsName(bill, row) || goesByAnotherName(bill, row));
 
+const findCandidates = (bill, rows) => [
+  ...new Set([...rows.filter((row) => couldPay(bill, row)), ...findInstallments(bill, rows)]),
+];
+
 function around({ cadence }, { from, to }) {
   return { from: addDays(from, -REACH[cadence].far), to: addDays(to, REACH[cadence].far) };
 }
 
-/** The bill's own name and price, paid after the student said that it was still to come. */
+/** The bill's exact price, recorded after the student said that it was still to come. */
 const isUnmistakable = ({ bill, date }, row) =>
   row.amount_cents === bill.amount_cents &&
   date >= bill.next_date &&
@@ -77,9 +111,7 @@ const isUnmistakable = ({ bill, date }, row) =>
  * leftCents}`, where `rows` are those of the given ones that paid it.
  */
 export function billDues(bills, rows, range) {
-  const candidates = new Map(
-    bills.map((bill) => [bill, rows.filter((row) => couldPay(bill, row))]),
-  );
+  const candidates = new Map(bills.map((bill) => [bill, findCandidates(bill, rows)]));
   const dues = bills.flatMap((bill) =>
     dueDates(bill, around(bill, range)).map((date) => ({
       bill,
@@ -96,7 +128,9 @@ export function billDues(bills, rows, range) {
   return settle(dues, rowsFor, ({ due, row, cents, days }) => {
     const { bill } = due;
     const named = bearsName(bill, row);
-    const inTime = days <= REACH[bill.cadence].near || (named && isUnmistakable(due, row));
+    const inTime =
+      days <= REACH[bill.cadence].near ||
+      ((named || isLargeBill(bill)) && isUnmistakable(due, row));
     return inTime && { named, whole: paysInFull(bill, cents) };
   });
 }

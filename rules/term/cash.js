@@ -34,9 +34,24 @@ export function sinceCount(book, term, rows) {
 
 const total = (rows) => sumCents(rows, (row) => row.amount_cents);
 
+/** The pending rows that a count of the money on hand includes, stored as `counted_pending`. */
+export const listPendingAmounts = (book) =>
+  moneyRows(book)
+    .filter((row) => row.pending)
+    .map(({ id, amount_cents }) => ({ id, amount_cents }));
+
+/** Net change of the rows that were pending at the count: a tip was added, or a hold released. */
+function sumPendingChanges(book, { counted_pending: countedRows = [] }) {
+  const ids = new Set(countedRows.map((row) => row.id));
+  return total(book.transactions.filter((row) => ids.has(row.id))) - total(countedRows);
+}
+
 /** The money on hand now, given the money rows since the count. */
 export const balanceOf = (book, term, laterRows) =>
-  term.on_hand_cents - total(laterRows) + total(sinceCount(book, term, cashPaybacks(book)));
+  term.on_hand_cents -
+  total(laterRows) -
+  sumPendingChanges(book, term) +
+  total(sinceCount(book, term, cashPaybacks(book)));
 
 const isSpendable = ({ type, subtype }) =>
   type === 'depository' && ['checking', 'prepaid', 'paypal'].includes(subtype);

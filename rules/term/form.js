@@ -6,7 +6,17 @@ import { expectedFields, expectedList, lastDayProblem, termFields } from '../sch
 
 const chosenDay = (schema) => z.string('Choose a day.').pipe(schema);
 
-export const termForm = (today) =>
+/**
+ * An unchanged balance is not a recount. It keeps the earlier date, so that rows that the bank
+ * reports late and overdue bills are still deducted.
+ */
+function getCountDate(plan, today, runway) {
+  const isUnchanged = plan.on_hand_cents === runway?.balanceCents;
+  return isUnchanged && !lastDayProblem(plan.ends_on, runway.countedOn) ? runway.countedOn : today;
+}
+
+/** `runway` is the running term's, when the form edits one. */
+export const termForm = (today, runway) =>
   record({
     ends_on: chosenDay(termFields.ends_on).superRefine((day, context) => {
       const problem = lastDayProblem(day, today);
@@ -31,11 +41,10 @@ export const termForm = (today) =>
       if (index >= 0)
         context.addIssue({ code: 'custom', path: ['expected', index, 'date'], message });
     })
-    .transform(({ cash_cents: cash, debt_cents: debt, ...plan }) => ({
-      ...plan,
-      on_hand_cents: cash - debt,
-      counted_on: today,
-    }));
+    .transform(({ cash_cents: cash, debt_cents: debt, ...fields }) => {
+      const plan = { ...fields, on_hand_cents: cash - debt };
+      return { ...plan, counted_on: getCountDate(plan, today, runway) };
+    });
 
 /** The two money fields. Neither takes a minus sign, so an overdraft goes with the debt. */
 export function toMoneyFields({ onHandCents, debtCents = 0 }) {

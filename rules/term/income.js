@@ -7,6 +7,9 @@ import { paybackRowIds } from '../spending.js';
 /** A bank may file aid as a transfer or a refund, so from this size any row could be income. */
 const SIZABLE_CENTS = 200_00;
 
+/** Wages arrive in one deposit, so a smaller paycheck leaves nothing more to come. */
+const WAGES = /\b(?:pay|pay ?check|payroll|payday|wages?|salary|job|work)\b/i;
+
 /** Pay varies with hours and tax, aid can come in parts, and either may be early or late. */
 function fit({ due, row, cents, days, gap }) {
   const named = similarMerchants(row.merchant, due.name);
@@ -15,10 +18,11 @@ function fit({ due, row, cents, days, gap }) {
   if (whole || (gap === 0 && days <= 10)) return { named, whole: true };
   if (days > 10) return null;
 
-  if (named) return { named, whole: cents > due.amount_cents };
+  const isWages = WAGES.test(due.name) && (named || WAGES.test(row.merchant));
+  if (named) return { named, whole: isWages || cents > due.amount_cents };
   if (!likeIncome) return null;
   if (gap <= 0.25) return { named, whole: true };
-  return gap <= 0.75 && days <= 5 && { named, whole: false };
+  return gap <= 0.75 && days <= 5 && { named, whole: isWages };
 }
 
 /**

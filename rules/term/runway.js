@@ -6,6 +6,7 @@ import { compareText, groupBy } from '../lists.js';
 import { sumCents } from '../money.js';
 import { SPENDING_KINDS } from '../spending.js';
 import { balanceOf, moneyRows, sinceCount } from './cash.js';
+import { findDoubleEntries } from './double-entries.js';
 import { expectedIncome } from './income.js';
 import { PACE_DAYS, weeklyPace } from './pace.js';
 import { goalReserves } from './reserves.js';
@@ -38,16 +39,37 @@ function safeWeekly(days, free) {
   };
 }
 
+const matchBills = (book, term, rows) =>
+  billDues(book.bills ?? [], rows, {
+    from: addDays(term.counted_on, -PACE_DAYS),
+    to: term.ends_on,
+  });
+
+/** Returns `book` with `duplicate_of` set on each bill or income entry that a bank row repeats. */
+function markDoubleEntries(book, term) {
+  const matchDues = (rows) => [
+    ...matchBills(book, term, rows),
+    ...expectedIncome(book, term, sinceCount(book, term, rows)),
+  ];
+  const bankIds = new Map(findDoubleEntries(moneyRows(book), matchDues));
+  if (bankIds.size === 0) return book;
+  const transactions = book.transactions.map((row) =>
+    bankIds.has(row.id) ? { ...row, duplicate_of: bankIds.get(row.id) } : row,
+  );
+  return { ...book, transactions };
+}
+
 /**
  * Null without a term. `status` is "ended", "lasts", "runs_out" (at the student's pace) or "short"
  * (bills and goals alone take more than there is). `burnDown` is the free money at that pace.
  */
-export function runwayFigures(book, today) {
-  const [term] = book.terms ?? [];
+export function runwayFigures(storedBook, today) {
+  const [term] = storedBook.terms ?? [];
   if (!term) return null;
   const endsOn = term.ends_on;
   if (endsOn < today) return { status: 'ended', endsOn };
 
+  const book = markDoubleEntries(storedBook, term);
   const rows = moneyRows(book);
   const laterRows = sinceCount(book, term, rows);
   const balanceCents = balanceOf(book, term, laterRows);
@@ -56,8 +78,7 @@ export function runwayFigures(book, today) {
   const awaited = expectedIncome(book, term, laterRows).filter(inTerm).sort(soonestFirst);
   // Nobody knows when late money will come, so the figure does not lean on it.
   const income = awaited.filter((due) => due.date >= today);
-  const range = { from: addDays(term.counted_on, -PACE_DAYS), to: endsOn };
-  const dues = billDues(book.bills ?? [], rows, range);
+  const dues = matchBills(book, term, rows);
   const bills = unpaidDues(book, today, dues).filter(inTerm).sort(soonestFirst);
   const goals = goalReserves(book, today, endsOn);
 
@@ -66,7 +87,7 @@ export function runwayFigures(book, today) {
   const pace = weeklyPace(book, today, { rows, billPayments: dues.flatMap((due) => due.rows) });
   const burnDown = days.map((date, index) => ({
     date,
-    cents: free[index] - Math.ceil((pace.cents * (index + 1)) / 7),
+    cents: free[index] - Math.max(0, Math.ceil((pace.cents * (index + 1)) / 7) - pace.aheadCents),
   }));
   const runsOutOn = burnDown.find((day) => day.cents < 0)?.date ?? null;
   const shortCents = Math.max(0, -Math.min(...free));
@@ -75,6 +96,7 @@ export function runwayFigures(book, today) {
   return {
     status: shortCents > 0 ? 'short' : outlook,
     endsOn,
+    countedOn: term.counted_on,
     daysLeft: days.length,
     ...safeWeekly(days, free),
     pace,

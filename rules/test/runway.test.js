@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { addDays } from '../days.js';
 import { sumCents } from '../money.js';
 import { linkedBalance } from '../term/cash.js';
+import { termForm, toTermFields } from '../term/form.js';
 import { limitFromRunway } from '../term/limit.js';
 import { runwayFigures } from '../term/runway.js';
 import { aBook, aPayback, aSplit } from './support/records.js';
@@ -62,6 +63,19 @@ test('rent is counted once, however it is paid', () => {
     [paid('February rent', 700_00, '2027-01-15', 'housing')],
     [paid('Rent', 700_00, '2027-02-12', 'housing')],
     [paid('Zelle to Maya Chen', 700_00, '2027-01-30', 'transfer', zelle)],
+    [paid('Zelle to Maya Chen', 700_00, '2027-01-22', 'transfer', zelle)],
+    [
+      paid('Zelle to Maya Chen', 500_00, '2027-01-31', 'transfer', zelle),
+      paid('Zelle to Maya Chen', 200_00, '2027-02-01', 'transfer', zelle),
+    ],
+    [
+      paid('Rent', 700_00, '2027-02-01', 'housing'),
+      paid('Zelle to Maya Chen', 700_00, '2027-02-02', 'transfer', zelle),
+    ],
+    [
+      paid('Rent', 350_00, '2027-02-01', 'housing'),
+      paid('Rent', 350_00, '2027-02-05', 'housing', { source: 'bank' }),
+    ],
     [paid('Tandem Properties', 700_00, '2027-02-03', 'housing', { pending: true })],
     [paid('Rent', 300_00, '2027-02-01', 'housing')],
     [paid('Rent', 300_00, '2027-02-01', 'housing'), paid('Rent', 400_00, '2027-02-05', 'housing')],
@@ -73,6 +87,19 @@ test('rent is counted once, however it is paid', () => {
       JSON.stringify(rows),
     );
   }
+});
+
+test('rent paid under another name with a card fee settles the bill', () => {
+  const rows = [paid('Tandem Properties', 702_95, '2027-02-01', 'housing')];
+  assert.equal(runway({ rows, bills: [aBill()], today: '2027-02-01' }).billsCents, 700_00);
+});
+
+test('payments to different people that sum to the rent do not pay it', () => {
+  const rows = [
+    paid('Zelle to Maya Chen', 500_00, '2027-02-01', 'transfer'),
+    paid('Zelle to Sam Lee', 200_00, '2027-02-01', 'transfer'),
+  ];
+  assert.equal(runway({ rows, bills: [aBill()], today: '2027-02-01' }).billsCents, 1400_00);
 });
 
 test('another purchase of the same amount does not pay the rent', () => {
@@ -89,6 +116,38 @@ test('income is counted once, whether it comes early, smaller or in parts', () =
   assert.equal(free('2027-02-20', aid(1900_00, '2027-02-19')), 2900_00);
   assert.equal(free('2027-02-20', aid(1900_00, '2027-02-19'), aid(1000_00, '2027-02-20')), 2900_00);
   assert.equal(free('2027-02-20', paid('Grandma', -50_00, '2027-02-20', 'income')), 2950_00);
+});
+
+test('aid logged by hand and reported by the bank under another name is counted once', () => {
+  const rows = [
+    paid('Financial aid', -2900_00, '2027-02-19', 'income'),
+    paid('UC Regents', -2900_00, '2027-02-22', 'income', { source: 'bank' }),
+  ];
+  const term = { on_hand_cents: 0, expected: [AID] };
+  assert.equal(runway({ rows, term, today: '2027-02-22' }).balanceCents, 2900_00);
+});
+
+test('a smaller paycheck leaves no remainder to come', () => {
+  const expected = [{ name: 'Paycheck', amount_cents: 400_00, date: '2027-01-15' }];
+  const rows = [paid('ASUCLA Payroll', -290_00, '2027-01-14', 'income')];
+  assert.equal(runway({ rows, term: { expected }, today: '2027-01-14' }).incomeCents, 0);
+});
+
+test('spending within a limit that equals the weekly figure still lasts', () => {
+  const rows = [paid('Safeway', 60_00, MONDAY, 'groceries')];
+  for (const today of [MONDAY, '2027-01-06', '2027-01-10']) {
+    const { status } = runway({ rows, term: { on_hand_cents: 1000_00 }, today });
+    assert.equal(status, 'lasts', today);
+  }
+});
+
+test('the term form recounts only when the balance is changed', () => {
+  const today = '2027-01-20';
+  const figures = runway({ today });
+  const submitForm = (changes) =>
+    termForm(today, figures).parse({ ...toTermFields(figures), ...changes });
+  assert.equal(submitForm({ ends_on: '2027-03-19' }).counted_on, MONDAY);
+  assert.equal(submitForm({ cash_cents: '2,500' }).counted_on, today);
 });
 
 test('income that is late is named, and not leaned on', () => {
@@ -126,7 +185,8 @@ test('the pace is everyday spending, without bills or tuition', () => {
     paid('Zelle to Maya Chen', 700_00, '2027-01-01', 'transfer'),
     paid('Tuition', 4000_00, '2026-12-15', 'education'),
   ];
-  assert.deepEqual(runway({ rows, bills: [aBill()] }).pace, { cents: 70_00, basis: 'history' });
+  const { pace } = runway({ rows, bills: [aBill()] });
+  assert.deepEqual([pace.cents, pace.basis], [70_00, 'history']);
 });
 
 test('linked balances are checking less card debt and pending charges, without savings', () => {

@@ -51,7 +51,11 @@ const NEVER_REFUNDS =
 const EARNINGS = /\b(?:payroll|paycheck|direct dep|dir dep|payout|fin(?:ancial)? aid)/i;
 
 const OWN_MONEY =
-  /^(?:TRANSFER_(?:IN|OUT)_(?:ACCOUNT_TRANSFER|SAVINGS|INVESTMENT|CRYPTO|WITHDRAWAL)|LOAN_PAYMENTS_CREDIT_CARD)/;
+  /^(?:TRANSFER_(?:IN|OUT)_(?:SAVINGS|INVESTMENT|CRYPTO|WITHDRAWAL)|LOAN_PAYMENTS_CREDIT_CARD)/;
+
+/** Plaid's ACCOUNT_TRANSFER is generic, so aid or rent sent by ACH is told by its descriptor. */
+const THIRD_PARTY =
+  /\b(?:regents|refund|(?:cal|pell) grant|scholarship|disburse\w*|stipend|tuition|rent|propert(?:y|ies)|apartments?)\b/i;
 
 /** A fee can mention a payment app, and Venmo also issues a credit card. */
 const NEVER_PEERS = ['BANK_FEES', 'LOAN_PAYMENTS'];
@@ -75,6 +79,8 @@ function categoryOf(code, { incoming, peer, descriptor }) {
 
 function isOwnMoney({ primary, detailed }, { incoming, descriptor }) {
   if (detailed === 'TRANSFER_IN_DEPOSIT') return /\b(?:atm|cash) (?!check)/i.test(descriptor);
+  if (detailed.endsWith('_ACCOUNT_TRANSFER'))
+    return !EARNINGS.test(descriptor) && !THIRD_PARTY.test(descriptor);
   return OWN_MONEY.test(detailed) || (incoming && primary === 'LOAN_PAYMENTS');
 }
 

@@ -1,7 +1,7 @@
 /** Setting a term always counts the money on hand afresh. */
 import { lastDayProblem } from '@quarterjar/rules/schemas/term';
 import { futureDateProblem } from '@quarterjar/rules/schemas/transactions';
-import { moneyRows, sinceCount } from '@quarterjar/rules/term/cash';
+import { listPendingAmounts, moneyRows, sinceCount } from '@quarterjar/rules/term/cash';
 import { expectedIncome } from '@quarterjar/rules/term/income';
 import { refuseIf } from '../core/errors.js';
 import { write } from '../core/write.js';
@@ -42,6 +42,7 @@ export async function setTerm(context, student, { expected, counted_on = student
         expected: JSON.stringify(running ? withReceived(book, running, expected) : expected),
         counted_on,
         counted_at: context.clock.now(),
+        counted_pending: JSON.stringify(listPendingAmounts(book)),
       })
       .onConflict('user_id')
       .merge();
