@@ -1,7 +1,7 @@
 /** Whether two names, typed, spoken, scanned or sent by a bank, are likely one merchant. */
 import editDistance from 'leven';
 import { readableMerchant } from './descriptors.js';
-import { foldText, merchantKey } from './text.js';
+import { merchantKey, splitWords } from './text.js';
 
 const wordSet = (words) => new Set(words.trim().split(/\s+/));
 
@@ -36,9 +36,8 @@ const GENERIC_WORDS = wordSet(`
 const GENERIC_STEMS = new Set([...GENERIC_WORDS].map(singular));
 
 const wordsOf = (name) =>
-  foldText(name)
-    .split(' ')
-    .filter((word) => word && !FILLERS.has(word))
+  splitWords(name)
+    .filter((word) => !FILLERS.has(word))
     .map((word) => SYNONYMS.get(word) ?? singular(word));
 
 const consonants = (word) => word.replace(/(?!^)[aeiou]/g, '');

@@ -5,7 +5,7 @@ import { groupBy, newestFirst } from './lists.js';
 import { sumCents } from './money.js';
 import { friendsIn, totalOwed } from './paybacks.js';
 import { paymentAppIn, personOf } from './peer-payments.js';
-import { foldText } from './text.js';
+import { splitWords } from './text.js';
 
 /** A friend pays at the table, and the bank may date the dinner a little later. */
 const DAYS_EARLY = 3;
@@ -15,15 +15,16 @@ const DAYS_TO_ARRIVE = 7;
 
 const roundUp = (cents, step) => Math.ceil(cents / step) * step;
 
-const wordsOf = (name) => foldText(name).split(' ');
-
 /** "Sam" and "Sam L." may be "Samuel Lee"; "Sam Park" is not. Each name is a list of words. */
 function mayBeSamePerson(...names) {
   const [fewer, more] = names.sort((a, b) => a.length - b.length);
   const begins = (a, b, letters) =>
     Math.min(a.length, b.length) >= letters && (a.startsWith(b) || b.startsWith(a));
-  return fewer.every((word, index) =>
-    more.some((other) => word === other || begins(word, other, index === 0 ? 3 : 1)),
+  return (
+    fewer.length > 0 &&
+    fewer.every((word, index) =>
+      more.some((other) => word === other || begins(word, other, index === 0 ? 3 : 1)),
+    )
   );
 }
 
@@ -62,7 +63,7 @@ function paymentsByHand({ name, debts }) {
 
 function suggestionFor(row, friends) {
   const sender = personOf(row.merchant);
-  const words = sender && wordsOf(sender);
+  const words = sender && splitWords(sender);
   const named = friends.filter((friend) => sender && mayBeSamePerson(friend.words, words));
   const isNear = ({ date }) =>
     isWithin(date, { from: addDays(row.date, -DAYS_TO_ARRIVE), to: addDays(row.date, DAYS_EARLY) });
@@ -86,7 +87,7 @@ function suggestionFor(row, friends) {
 export function suggestedPaybacks(book) {
   const friends = friendsIn(book).map((friend) => ({
     name: friend.name,
-    words: wordsOf(friend.name),
+    words: splitWords(friend.name),
     openDebts: friend.debts.filter((debt) => debt.owedCents > 0),
     byHand: groupBy(paymentsByHand(friend), (payment) => payment.cents),
   }));

@@ -43,7 +43,7 @@ export function peerPaymentName(app, descriptor, { sent, party }) {
 }
 
 const APP_NAMES = [...APPS.map(([name]) => name), 'PayPal'];
-const NAMED_PAYMENT = new RegExp(`^(?:${APP_NAMES.join('|')}) (?:to|from) (.+)`);
+const NAMED_PAYMENT = new RegExp(`^(?:${APP_NAMES.join('|')}) (?:to|from) (.+)`, 'i');
 
 /** The other person in a bank row's merchant, or undefined. */
 export const personOf = (merchant) => NAMED_PAYMENT.exec(merchant)?.[1];

@@ -1,5 +1,6 @@
 /** Sign-up, sign-in and the profile, for their forms and the server alike. */
 import * as z from 'zod';
+import { stripInvisibleCharacters } from '../text.js';
 import { cents, flag, record, requiredText } from './fields.js';
 
 const EMAIL_HINT = 'Enter an e-mail address, like sam@ucla.edu.';
@@ -7,6 +8,7 @@ const CODE_HINT = 'Enter the 6-digit code from the e-mail.';
 
 const email = z
   .string(EMAIL_HINT)
+  .overwrite((typed) => stripInvisibleCharacters(typed).replaceAll('’', "'"))
   .trim()
   .toLowerCase()
   .max(254, { error: EMAIL_HINT, abort: true })

@@ -2,6 +2,7 @@
 import * as z from 'zod';
 import { CATEGORIES, SPENDING_CATEGORIES } from '../categories.js';
 import { formatShortMoney, MAX_AMOUNT_CENTS, parseDollars } from '../money.js';
+import { stripInvisibleCharacters } from '../text.js';
 
 // PostgreSQL cannot store a NUL, and would mangle half of a surrogate pair.
 // eslint-disable-next-line no-control-regex
@@ -26,7 +27,11 @@ export const text = (label, max) =>
     .max(max, { error: `${label} can have at most ${max} characters.`, abort: true })
     .refine((value) => !UNSTORABLE.test(value), `${label} has a character that can’t be saved.`);
 
-export const requiredText = (label, max) => text(label, max).min(1, `${label} can’t be empty.`);
+export const requiredText = (label, max) =>
+  text(label, max).refine(
+    (value) => stripInvisibleCharacters(value).trim() !== '',
+    `${label} can’t be empty.`,
+  );
 
 export const day = (label = 'Date') =>
   z.iso

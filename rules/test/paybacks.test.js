@@ -81,6 +81,8 @@ const suggestionsFor = (rows, records) =>
 for (const [merchant, cents, expected, fields] of [
   ['Zelle from Maya Chen', 18_00, ['Maya']],
   ['Zelle from Maya Chen', 5_00, ['Maya']],
+  ['Venmo From Maya', 5_00, ['Maya']],
+  ['venmo from 💜maya', 5_00, ['Maya']],
   ['Zelle from Maya Chen', 20_00, ['Maya']],
   ['Zelle from Maya Chen', 450_00, undefined],
   ['Zelle from Maya Chen', 18_00, undefined, { date: '2026-12-20' }],
