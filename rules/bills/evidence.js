@@ -72,12 +72,12 @@ function hasSetPrice(series, others, cadence) {
   );
 }
 
-/** How much a price may differ from the last, on average. A grocery run varies, and is no bill. */
+/** How much a price may differ from the last, on average. Groceries and fuel vary more. */
 function leewayOf(series, cadence) {
   const [{ category, amount_cents: cents }] = series;
   if (cadence === 'weekly') return 0.05;
   if (cadence !== 'monthly' && cents < SIZABLE_CENTS) return 0.02;
-  if (EVERYDAY_CATEGORIES.includes(category)) return 0.05;
+  if (EVERYDAY_CATEGORIES.includes(category) || category === 'transportation') return 0.05;
   const swings = category === 'housing' || (category === 'education' && cents >= 2 * SIZABLE_CENTS);
   return swings ? 0.6 : Math.min(0.2, 0.05 * series.length);
 }

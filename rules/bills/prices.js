@@ -19,5 +19,10 @@ export function priceRiseIn(charges) {
     : null;
 }
 
+/** An introductory rate of a few dollars can end in a full price of several times as much. */
+const isEndOfPromotion = (from, to) =>
+  from % 100 === 99 && from < 3_00 && to >= 5_00 && to <= 20_00;
+
 /** Prices are raised by round amounts, and at most doubled, as when a student rate ends. */
-export const isRoundRise = ([from, to]) => to > from && (to - from) % 50 === 0 && to <= from * 2.1;
+export const isRoundRise = ([from, to]) =>
+  to > from && (to - from) % 50 === 0 && (to <= from * 2.1 || isEndOfPromotion(from, to));

@@ -167,6 +167,16 @@ test('the finder passes over a daily coffee, weekly groceries and a cancelled su
   assert.deepEqual(found, [{ ...SPOTIFY, cadence: 'monthly', next_date: '2027-02-02' }]);
 });
 
+test('a subscription whose introductory rate ended is found at its full price', () => {
+  const [found] = findBills(monthly('Hulu', 'entertainment', [1_99, 1_99, 1_99, 9_99]), MONDAY);
+  assert.deepEqual([found.amount_cents, found.next_date], [9_99, '2027-02-02']);
+});
+
+test('a monthly tank of gas is not a bill', () => {
+  const rows = monthly('Shell', 'transportation', [40_00, 38_20, 41_70, 36_55]);
+  assert.deepEqual(findBills(rows, MONDAY), []);
+});
+
 test('rent that was added by hand is not suggested again under the bank’s name for it', () => {
   const found = findBills(
     monthly('Zelle to Maya Chen', 'transfer', [700_00, 700_00, 700_00]),
