@@ -31,7 +31,7 @@ export function useTermForm(runway, onDone) {
       id: term?.id ?? randomUUID(),
       effect,
       label: 'Your term',
-      fields: { ...data, counted_at: new Date().toISOString() },
+      fields: { ...data, counted_at: new Date().toISOString(), counted_pending: [] },
       request: { method, url: '/term', data },
     });
 
@@ -53,7 +53,7 @@ export function useTermForm(runway, onDone) {
   }
 
   const form = useSubmitForm({
-    schema: termForm(today),
+    schema: termForm(today, runway),
     defaults: toTermFields(runway),
     onSubmit: save,
   });

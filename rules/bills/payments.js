@@ -29,7 +29,7 @@ const UNFILED = ['transfer', 'other'];
 const TELLING_CENTS = 50_00;
 
 /** Students make few payments of this size, so the amount identifies the bill without its name. */
-const LARGE_BILL_CENTS = 200_00;
+const LARGE_BILL_CENTS = 300_00;
 
 /** The largest relative difference from a large bill's price, such as a portal's card fee. */
 const MAX_FEE_RATIO = 0.05;

@@ -18,6 +18,10 @@ function needWithin(goal, today, endsOn) {
   return { date: endsOn, leftCents: Math.ceil(share) };
 }
 
+/** Unfinished goals with no date ahead. The runway reserves only what was put toward them. */
+export const listUnscheduledGoals = ({ goals = [] }, today) =>
+  goals.filter((goal) => ['undated', 'overdue'].includes(goalNeeds(goal, today).status));
+
 /** Each amount to set aside, with the `date` by which it must be there. */
 export const goalReserves = (book, today, endsOn) => [
   { date: today, leftCents: putTowardGoals(book) },

@@ -9,7 +9,7 @@ import { balanceOf, moneyRows, sinceCount } from './cash.js';
 import { findDoubleEntries } from './double-entries.js';
 import { expectedIncome } from './income.js';
 import { PACE_DAYS, weeklyPace } from './pace.js';
-import { goalReserves } from './reserves.js';
+import { goalReserves, listUnscheduledGoals } from './reserves.js';
 
 /** The kinds of record that the runway and the bills' figures read, besides six months of rows. */
 export const RUNWAY_KINDS = ['terms', 'goals', ...SPENDING_KINDS];
@@ -109,6 +109,7 @@ export function runwayFigures(storedBook, today) {
     freeCents: free.at(-1),
     income,
     lateIncome: awaited.filter((due) => due.date < today),
+    unscheduledGoals: listUnscheduledGoals(book, today),
     bills,
     // The bills that the figure allows for: those still to pay, and those paid lately.
     coveredBills: [

@@ -34,6 +34,10 @@ const listOf = (dues, nameOf) =>
     )
     .join(', ');
 
+const describeUnscheduledGoals = (goals) =>
+  goals.length > 0 &&
+  `To set aside the rest of ${goals.map((goal) => goal.name).join(', ')}, choose a target date.`;
+
 export const Breakdown = ({ runway }) => (
   <Card color="field" gap={10}>
     <Sum title="Money on hand" cents={runway.balanceCents} />
@@ -49,7 +53,12 @@ export const Breakdown = ({ runway }) => (
       cents={runway.billsCents}
       detail={listOf(runway.bills, (due) => due.bill.merchant)}
     />
-    <Sum title="Kept for goals" sign="−" cents={runway.goalsCents} />
+    <Sum
+      title="Kept for goals"
+      sign="−"
+      cents={runway.goalsCents}
+      detail={describeUnscheduledGoals(runway.unscheduledGoals)}
+    />
     <Sum
       bold
       title={`Left for ${countOf(runway.daysLeft, 'day')}`}

@@ -12,7 +12,7 @@ export function CountingTags({ transaction }) {
       {ownCents !== transaction.amount_cents && (
         <Tag title={`Your share ${formatMoney(ownCents)}`} />
       )}
-      {keptOut && <Tag title="Out of the limit" />}
+      {keptOut && <Tag title="Kept out of limit" />}
     </>
   );
 }

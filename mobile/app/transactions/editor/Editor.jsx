@@ -1,4 +1,5 @@
 /** The one editor, for a new entry and for any transaction. */
+import { useWatch } from 'react-hook-form';
 import { Banner } from '../../../components/Banner';
 import { TextButton } from '../../../components/Button';
 import { DateField } from '../../../components/DateField';
@@ -18,6 +19,12 @@ import { ItemsField } from './ItemsField';
 import { MerchantField } from './MerchantField';
 
 const SHORT_NOTE_LENGTH = 16;
+
+const NEW_ENTRY_TITLES = {
+  spent: 'New purchase',
+  refund: 'New refund',
+  received: 'Money received',
+};
 
 function EntryFields({ editor: { form, latestDay }, blank }) {
   // A note that is already long, such as a transcript, gets room to be read.
@@ -65,7 +72,9 @@ function Refusal({ id }) {
 /** Give it a `transaction` to edit, or a `draft` with its `source` and `photo`, or nothing. */
 export function Editor({ transaction, draft, source = 'manual', photo, close }) {
   const editor = useEditor({ transaction, draft, source, onDone: close });
-  const title = transaction ? 'Edit transaction' : draft ? 'Check and save' : 'New purchase';
+  const direction = useWatch({ control: editor.form.control, name: 'direction' });
+  const newEntryTitle = draft ? 'Check and save' : NEW_ENTRY_TITLES[direction];
+  const title = transaction ? 'Edit transaction' : newEntryTitle;
   const Fields = editor.fromBank ? BankRowFields : EntryFields;
 
   return (
