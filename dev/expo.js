@@ -1,4 +1,4 @@
-/** Runs Expo's command line, with everything that would reach the internet switched off. */
+/** Runs Expo's command line, offline unless the environment sets `EXPO_OFFLINE=0`. */
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
@@ -11,7 +11,7 @@ const runScript = (script, args, { cwd = import.meta.dirname, env, stdio = 'inhe
   spawn(process.execPath, [resolve(script), ...args], {
     cwd,
     stdio,
-    env: { ...process.env, ...OFFLINE, ...env },
+    env: { ...OFFLINE, ...process.env, ...env },
   });
 
 export const runExpo = (args, options) => runScript('expo/bin/cli', args, options);

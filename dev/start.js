@@ -36,6 +36,7 @@ Quarterjar is starting. The first page takes a minute to build.
 
   In a browser   http://localhost:${appPort}
   On a phone     open exp://${lanAddress}:${appPort} in Expo Go, on the same network
+  On an iPhone   first sign in to Expo Go and "npx expo login", and start with EXPO_OFFLINE=0
   Demo login     ${DEMO_LOGIN.email} / ${DEMO_LOGIN.password}
   API            ${server.url}
   Stand-ins      ${Object.keys(server.standIns).join(', ') || 'none'}; any other service is real
