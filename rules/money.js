@@ -4,6 +4,9 @@ export const MAX_AMOUNT_CENTS = 100_000_00;
 
 const TYPED_AMOUNT = /^(?<dollars>\d*|[1-9]\d{0,2}(?:,\d{3})+)(?:\.(?<fraction>\d*))?$/;
 
+// In regions that write "4,50", the iOS decimal keypad has a comma key and no period key.
+const DECIMAL_COMMA = /^(\d*),(\d{1,2})$/;
+
 export function assertCents(cents) {
   if (!Number.isSafeInteger(cents)) throw new RangeError('Money must be whole cents.');
   return cents;
@@ -17,7 +20,10 @@ export const sumCents = (rows, centsOf = (cents) => cents) =>
  * Returns `{cents}`, or `{problem}` with a sentence that names the cause.
  */
 export function parseDollars(typed) {
-  const text = typed.trim().replace(/^\$\s*|\s*\$$/g, '');
+  const text = typed
+    .trim()
+    .replace(/^\$\s*|\s*\$$/g, '')
+    .replace(DECIMAL_COMMA, '$1.$2');
   if (/^[-−(]/.test(text)) return { problem: 'Enter the amount without a minus sign.' };
   if (/^[\d.]*,\d{1,2}$/.test(text)) return { problem: 'Use a period for cents, like 4.50.' };
 
