@@ -24,6 +24,19 @@ export default defineConfig([
     files: ['backend/**', 'dev/**', 'test/**', 'rules/test/**', '**/*.config.{js,cjs}'],
     languageOptions: { globals: globals.node },
   },
+  {
+    // Node or Chromium has these built-ins, so tests would pass and the phone would crash.
+    files: ['mobile/**', 'rules/**'],
+    ignores: ['**/test/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes lacks it. Sort a copy.' },
+        { object: 'Object', property: 'groupBy', message: 'Hermes lacks it. Use rules/lists.js.' },
+        { object: 'Map', property: 'groupBy', message: 'Hermes lacks it. Use rules/lists.js.' },
+      ],
+    },
+  },
   { files: ['mobile/test/**'], languageOptions: { globals: globals.jest } },
   // Playwright hands each fixture a function named `use`, which is no React hook.
   { files: ['test/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
