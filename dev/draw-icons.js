@@ -1,4 +1,4 @@
-/** Redraws the app icon and the splash picture from jar.svg: `node dev/draw-icons.js`. */
+/** Redraws the icons and the splash picture from jar.svg: `node dev/draw-icons.js`. */
 import path from 'node:path';
 import sharp from 'sharp';
 import config from './app.config.js';
@@ -19,3 +19,9 @@ await icon.removeAlpha().toFile(asset('icon.png'));
 // Android crops this one to a circle of two thirds of its width.
 const foreground = await drawJar(540, 'transparent');
 await foreground.toFile(asset('jar.png'));
+
+// Android draws only the alpha channel of a notification icon, and recommends white pixels.
+await sharp(asset('jar.svg'))
+  .resize(96, 96, { fit: 'contain', background: 'transparent' })
+  .linear(0, 255)
+  .toFile(asset('notification-icon.png'));

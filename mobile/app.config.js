@@ -4,6 +4,7 @@ import configPlugins from 'expo/config-plugins.js';
 const asset = (name) => `../mobile/assets/${name}`;
 
 const SUN = '#FFDE1A';
+const LEAF = '#2E7D32';
 const APP_ID = 'app.quarterjar';
 
 const cameraPermission = 'Quarterjar uses the camera to read the receipts that you scan.';
@@ -46,7 +47,7 @@ export default {
     ['expo-camera', { cameraPermission, microphonePermission, barcodeScannerEnabled: false }],
     ['expo-image-picker', { photosPermission, cameraPermission, microphonePermission }],
     'expo-background-task',
-    'expo-notifications',
+    ['expo-notifications', { icon: asset('notification-icon.png'), color: LEAF }],
     'expo-web-browser',
     '@react-native-community/datetimepicker',
   ],
