@@ -33,9 +33,11 @@ export async function record(recorder, signal, onProgress) {
 
     while (!signal.aborted && progress.ms < MAX_RECORDING_SECONDS * 1000) {
       await nextSample();
-      const { durationMillis, metering } = recorder.getStatus();
+      const { durationMillis, metering, isRecording } = recorder.getStatus();
       progress = { ms: durationMillis, levels: [...progress.levels, metering ?? SILENT_DB] };
       onProgress(progress);
+      // iOS pauses the recorder for a call, an alarm or Siri, and does not resume it afterward.
+      if (!isRecording) break;
     }
     await recorder.stop();
     return { ...progress, uri: recorder.uri };

@@ -17,7 +17,10 @@ const DRAFT = {
 };
 const recording = new File(Paths.cache, 'recording.m4a');
 
+let recorderStatus;
+
 function mockRecorder() {
+  recorderStatus = { isRecording: true, durationMillis: 2000, metering: -20 };
   let released = false;
   const recorder = {
     uri: null,
@@ -32,7 +35,7 @@ function mockRecorder() {
     },
     getStatus() {
       if (released) throw new Error('The recorder was released');
-      return { durationMillis: 2000, metering: -20 };
+      return recorderStatus;
     },
     stop: async () => {},
   };
@@ -88,6 +91,14 @@ test('recording mode is disabled after a recording', async () => {
   await recordPurchase();
 
   expect(Audio.setAudioModeAsync).toHaveBeenLastCalledWith({ allowsRecording: false });
+});
+
+test('a recording that the system pauses is uploaded', async () => {
+  await openVoice({ granted: true });
+  await startRecording();
+  recorderStatus.isRecording = false;
+
+  await waitFor(() => expect(listUploads()).toHaveLength(1));
 });
 
 test('closing the screen while recording deletes the audio unsent', async () => {
