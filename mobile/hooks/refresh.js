@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { toastError } from '../stores/toast';
 import { useApi, useLedger, useRecords } from './data';
 
@@ -7,14 +7,17 @@ export function useRefresh() {
   const api = useApi();
   const ledger = useLedger();
   const banks = useRecords('bank_items');
+  // RefreshControl stops its spinner unless `refreshing` is set during `onRefresh` itself.
+  const [refreshing, setRefreshing] = useState(false);
 
-  async function refresh() {
+  async function refreshRecords() {
+    setRefreshing(true);
     const syncs = await Promise.allSettled(banks.map(({ id }) => api.post(`/banks/${id}/sync`)));
     await ledger.sync();
+    setRefreshing(false);
     const failed = syncs.find(({ reason }) => reason);
     if (failed) toastError(failed.reason);
   }
 
-  const { isPending, mutate } = useMutation({ mutationFn: refresh });
-  return { refreshing: isPending, onRefresh: () => mutate() };
+  return { refreshing, onRefresh: refreshRecords };
 }
