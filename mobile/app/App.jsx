@@ -13,6 +13,7 @@ import { CrashGuard } from '../components/CrashGuard';
 import { Column } from '../components/Layout';
 import { ModalHost } from '../components/ModalHost';
 import { useColors } from '../hooks/theme';
+import { useTimeZoneReload } from '../hooks/timeZoneReload';
 import { Billing } from '../services/billing';
 import { queryClient, useSession } from '../stores/session';
 import { SignedOut } from './auth/SignedOut';
@@ -26,6 +27,7 @@ export function App({ billing }) {
   const { restored, ledger } = useSession();
   const ready = restored && (fontsLoaded || Boolean(fontsFailed));
 
+  useTimeZoneReload();
   useEffect(() => {
     if (ready) SplashScreen.hide();
   }, [ready]);
