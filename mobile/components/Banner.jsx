@@ -1,4 +1,5 @@
 import { radius, TOUCH_SIZE } from '../constants/theme';
+import { useAnnouncement } from '../hooks/announcement';
 import { messageOf } from '../services/api';
 import { TextButton } from './Button';
 import { Card } from './Card';
@@ -36,14 +37,11 @@ export function Banner({ tone = 'warning', icon, message, action, onAction }) {
 
 /** Says why something failed, with Retry when trying again could help. Nothing without an `error`. */
 export function ErrorBanner({ error, onRetry }) {
+  const message = error && messageOf(error);
+  useAnnouncement(message);
   if (!error) return null;
   const mayPass = onRetry && !(error.status < 500);
   return (
-    <Banner
-      tone="error"
-      message={messageOf(error)}
-      action={mayPass ? 'Retry' : null}
-      onAction={onRetry}
-    />
+    <Banner tone="error" message={message} action={mayPass ? 'Retry' : null} onAction={onRetry} />
   );
 }

@@ -21,6 +21,12 @@ export const EmptyState = ({ icon, title, message, action, onAction }) => (
   </Stack>
 );
 
+// The native ActivityIndicator ignores `aria-label`.
 export const Loading = ({ label = 'Loading' }) => (
-  <ActivityIndicator aria-label={label} color={useColors().leaf} style={{ padding: 24 }} />
+  <ActivityIndicator
+    accessible
+    accessibilityLabel={label}
+    color={useColors().leaf}
+    style={{ padding: 24 }}
+  />
 );

@@ -47,7 +47,7 @@ export function ModalHost() {
       onRequestClose={dismissTop}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={styles.fill}>
+        <View style={styles.fill} onAccessibilityEscape={dismissTop}>
           <Pressable
             aria-hidden
             tabIndex={-1}

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/announcement';
 import { makeStyles } from '../hooks/theme';
 import { Button } from './Button';
 import { Card } from './Card';
@@ -8,9 +9,19 @@ import { Text } from './Text';
 /** The dialog behind `confirm`. */
 export function Question({ title, message, action, cancel = 'Cancel', destructive, answer }) {
   const styles = useStyles();
+  useAnnouncement(title);
   return (
     <View style={[StyleSheet.absoluteFill, styles.scrim]}>
-      <Card role="alertdialog" aria-modal aria-label={title} color="sheet" style={styles.dialog}>
+      <Card
+        role="alertdialog"
+        aria-modal
+        aria-label={title}
+        color="sheet"
+        style={styles.dialog}
+        // A flattened view would not receive the escape gesture from its children.
+        collapsable={false}
+        onAccessibilityEscape={() => answer(false)}
+      >
         <Text role="heading" aria-level={2} bold center>
           {title}
         </Text>

@@ -10,7 +10,8 @@ export function SwitchRow({ value, onChange, disabled, ...row }) {
       {...row}
       trailing={
         <Switch
-          aria-label={row.title}
+          // The native Switch ignores `aria-label`.
+          accessibilityLabel={row.title}
           value={value}
           disabled={disabled}
           trackColor={{ true: colors.leaf, false: colors.placeholder }}

@@ -3,6 +3,7 @@ import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useMemo } from 'react';
 import { useComposer } from '../stores/chat';
+import { announceMessage } from './announcement';
 import { useApi, useOnline, useRecords } from './data';
 
 const THREAD = { queryKey: ['chat'] };
@@ -98,5 +99,6 @@ export function useAsk(advice) {
     const add = (thread) => thread && withTurn(thread, question, reply);
     if (!cache.setQueryData(THREAD.queryKey, add)) await cache.refetchQueries(THREAD);
     setState({ unanswered: null });
+    announceMessage(reply.text);
   };
 }

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { aStudent, closeApp, fill, openApp, openTab, sees, tap, TODAY } from './support/app';
 import { server } from './support/server';
 
@@ -30,6 +31,17 @@ test('the keyboard’s Send key submits the question', async () => {
   await submitFromKeyboard('Am I on track?');
 
   expect(await sees('You have $57 left.')).toBeOnTheScreen();
+});
+
+test('a reply is announced to the screen reader', async () => {
+  await openChat({ questionsLeft: 50 });
+  await submitFromKeyboard('Am I on track?');
+  await sees('You have $57 left.');
+
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+    'You have $57 left.',
+    { queue: true },
+  );
 });
 
 test('Send is disabled once the daily limit is reached', async () => {

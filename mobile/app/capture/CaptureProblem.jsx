@@ -3,28 +3,32 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Stack } from '../../components/Layout';
 import { Sheet } from '../../components/Sheet';
+import { useAnnouncement } from '../../hooks/announcement';
 import { useLedger } from '../../hooks/data';
 import { messageOf } from '../../services/api';
 import { openSettings } from '../../services/systemSettings';
 import { enterManually } from './toEditor';
 
 /** A whole sheet, named `screen`. Its `children` are further buttons. */
-const CaptureProblem = ({ screen, action, onAction, children, ...problem }) => (
-  <Sheet
-    title={screen}
-    footer={
-      <>
-        {action && <Button title={action} onPress={() => onAction()} />}
-        {children}
-        <Button title="Manual" variant={action ? 'quiet' : 'primary'} onPress={enterManually} />
-      </>
-    }
-  >
-    <Stack role="alert">
-      <EmptyState {...problem} />
-    </Stack>
-  </Sheet>
-);
+function CaptureProblem({ screen, action, onAction, children, ...problem }) {
+  useAnnouncement(problem.message);
+  return (
+    <Sheet
+      title={screen}
+      footer={
+        <>
+          {action && <Button title={action} onPress={() => onAction()} />}
+          {children}
+          <Button title="Manual" variant={action ? 'quiet' : 'primary'} onPress={enterManually} />
+        </>
+      }
+    >
+      <Stack role="alert">
+        <EmptyState {...problem} />
+      </Stack>
+    </Sheet>
+  );
+}
 
 /** Takes `screen`, `icon`, `title` and `message`. */
 export const PermissionDenied = (props) => (

@@ -17,7 +17,8 @@ export function Scrubber({ label, span, count, value, text, onChange }) {
   return (
     <View
       accessible
-      role="slider"
+      // On iOS, `role="slider"` does not set the trait that enables swiping up and down.
+      accessibilityRole="adjustable"
       tabIndex={0}
       aria-label={label}
       aria-valuemin={0}
