@@ -1,19 +1,24 @@
 /** Text inputs, and the label and error that go around any input. */
-import { useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { TextInput } from 'react-native';
 import { fonts, radius, type } from '../constants/theme';
+import { useAnnouncement } from '../hooks/announcement';
+import { useAutoFocus } from '../hooks/autoFocus';
 import { makeStyles, useColors } from '../hooks/theme';
 import { Icon } from './Icon';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
 
-export const FieldError = ({ error }) =>
-  error ? (
+export function FieldError({ error }) {
+  useAnnouncement(error);
+  if (!error) return null;
+  return (
     <Text role="alert" size="caption" color="red">
       {error}
     </Text>
-  ) : null;
+  );
+}
 
 export const Labelled = ({ label, error, grow, children }) => (
   <Stack gap={4} grow={grow}>
@@ -38,10 +43,25 @@ export function InputBox({ focused, invalid, style, ...props }) {
 }
 
 /** A bare input. `big` sets it in the figure typeface; `trailing` sits inside its right edge. */
-export function Input({ label, icon, prefix, trailing, big, invalid, onBlur, style, ...props }) {
+export function Input({
+  ref,
+  label,
+  icon,
+  prefix,
+  trailing,
+  big,
+  invalid,
+  autoFocus,
+  onBlur,
+  style,
+  ...props
+}) {
   const styles = useStyles();
   const colors = useColors();
   const [focused, setFocused] = useState(false);
+  const inputRef = useRef(null);
+  const initialFocus = useAutoFocus(inputRef, autoFocus);
+  useImperativeHandle(ref, () => inputRef.current);
 
   return (
     <InputBox focused={focused} invalid={invalid} style={[trailing && styles.flush, style]}>
@@ -57,12 +77,17 @@ export function Input({ label, icon, prefix, trailing, big, invalid, onBlur, sty
         </Text>
       )}
       <TextInput
+        ref={inputRef}
+        autoFocus={initialFocus.autoFocus}
         aria-label={label}
         aria-invalid={invalid}
         maxFontSizeMultiplier={big ? 1.4 : 2}
         placeholderTextColor={colors.placeholder}
         style={[styles.input, big && styles.big, icon && styles.afterIcon]}
-        onFocus={() => setFocused(true)}
+        onFocus={() => {
+          setFocused(true);
+          initialFocus.markFocused();
+        }}
         onBlur={() => {
           setFocused(false);
           onBlur?.();
@@ -93,6 +118,13 @@ export function Field({ form, name, label, grow, ...props }) {
     </Labelled>
   );
 }
+
+/** The props that make an input's return key focus the field `name` and keep the keyboard open. */
+export const getNextFieldProps = (form, name) => ({
+  enterKeyHint: 'next',
+  submitBehavior: 'submit',
+  onSubmitEditing: () => form.setFocus(name),
+});
 
 export const DOLLARS_INPUT = { prefix: '$', inputMode: 'decimal', placeholder: '0.00' };
 

@@ -2,6 +2,7 @@ import { signIn as schema } from '@quarterjar/rules/schemas/accounts';
 import { countOf } from '@quarterjar/rules/text';
 import { Banner } from '../../components/Banner';
 import { TextButton } from '../../components/Button';
+import { getNextFieldProps } from '../../components/Field';
 import { EmailField, PasswordField } from '../../components/LoginFields';
 import { useSubmitForm } from '../../hooks/form';
 import { signIn, useSession } from '../../stores/session';
@@ -24,11 +25,7 @@ export function SignIn({ email, go }) {
       onBack={() => go('Welcome')}
     >
       {ended && <Banner message={endedNotice(ended)} />}
-      <EmailField
-        form={form}
-        autoFocus={!email}
-        onSubmitEditing={() => form.setFocus('password')}
-      />
+      <EmailField form={form} autoFocus={!email} {...getNextFieldProps(form, 'password')} />
       <PasswordField form={form} />
       <TextButton
         title="Forgot password?"

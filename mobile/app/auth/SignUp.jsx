@@ -1,5 +1,6 @@
 import { signUp as schema } from '@quarterjar/rules/schemas/accounts';
 import { TextButton } from '../../components/Button';
+import { getNextFieldProps } from '../../components/Field';
 import { EmailField, PasswordField } from '../../components/LoginFields';
 import { useSubmitForm } from '../../hooks/form';
 import { signUp } from '../../stores/session';
@@ -15,7 +16,7 @@ export function SignUp({ email, go }) {
       action="Create account"
       onBack={() => go('Welcome')}
     >
-      <EmailField form={form} autoFocus onSubmitEditing={() => form.setFocus('password')} />
+      <EmailField form={form} autoFocus {...getNextFieldProps(form, 'password')} />
       <PasswordField form={form} isNew />
       <TextButton
         title="I already have an account"

@@ -3,7 +3,7 @@ import { BILL_CATEGORIES } from '@quarterjar/rules/schemas/bills';
 import { useController } from 'react-hook-form';
 import { CategoryChips } from '../../components/CategoryChips';
 import { DateField } from '../../components/DateField';
-import { DollarsField, Field, Labelled } from '../../components/Field';
+import { DollarsField, Field, Labelled, getNextFieldProps } from '../../components/Field';
 import { Row } from '../../components/Layout';
 import { Segmented } from '../../components/Segmented';
 import { SwitchRow } from '../../components/SwitchRow';
@@ -37,8 +37,7 @@ export function BillFields({ form, autoFocus }) {
         name="merchant"
         label="Name"
         placeholder="Rent, phone, Spotify"
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('amount_cents')}
+        {...getNextFieldProps(form, 'amount_cents')}
       />
       <Row align="flex-start">
         <DollarsField grow form={form} name="amount_cents" label="Amount" />

@@ -1,6 +1,6 @@
 import { DateField } from '../../components/DateField';
 import { DeleteButton } from '../../components/DeleteButton';
-import { DollarsField, Field } from '../../components/Field';
+import { DollarsField, Field, getNextFieldProps } from '../../components/Field';
 import { FormSheet } from '../../components/Sheet';
 import { useGoalForm } from '../../hooks/goals';
 
@@ -15,8 +15,7 @@ export function GoalSheet({ goal, close }) {
         name="name"
         label="Name"
         placeholder="What are you saving for?"
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('target_cents')}
+        {...getNextFieldProps(form, 'target_cents')}
       />
       <DollarsField form={form} name="target_cents" label="Target" />
       <DateField optional form={form} name="target_date" label="Target date" min={earliestDay} />

@@ -2,6 +2,7 @@
 import { emailConfirmation, emailRequest } from '@quarterjar/rules/schemas/accounts';
 import { useState } from 'react';
 import { TextButton } from '../../components/Button';
+import { getNextFieldProps } from '../../components/Field';
 import { CodeField, EmailField, PasswordField } from '../../components/LoginFields';
 import { FormSheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
@@ -59,7 +60,7 @@ function AskForCode({ onSent }) {
         form={form}
         label="New e-mail"
         autoFocus
-        onSubmitEditing={() => form.setFocus('password')}
+        {...getNextFieldProps(form, 'password')}
       />
       <PasswordField form={form} />
     </FormSheet>

@@ -1,4 +1,5 @@
 import { passwordChange } from '@quarterjar/rules/schemas/accounts';
+import { getNextFieldProps } from '../../components/Field';
 import { PasswordField } from '../../components/LoginFields';
 import { FormSheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
@@ -28,7 +29,7 @@ export function ChangePassword({ close }) {
         name="current"
         label="Current password"
         autoFocus
-        onSubmitEditing={() => form.setFocus('password')}
+        {...getNextFieldProps(form, 'password')}
       />
       <PasswordField form={form} label="New password" isNew />
     </FormSheet>

@@ -4,7 +4,7 @@ import { capitalize } from '@quarterjar/rules/text';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { TextButton } from '../../../components/Button';
-import { DollarsField } from '../../../components/Field';
+import { DollarsField, getNextFieldProps } from '../../../components/Field';
 import { Segmented } from '../../../components/Segmented';
 
 const OPTIONS = DIRECTIONS.map((value) => ({ value, title: capitalize(value) }));
@@ -29,7 +29,7 @@ export function AmountField({ form, autoFocus }) {
         name="amount_cents"
         label="Amount"
         autoFocus={autoFocus}
-        onSubmitEditing={() => form.setFocus('merchant')}
+        {...getNextFieldProps(form, 'merchant')}
         trailing={
           <TextButton
             title={capitalize(direction)}
