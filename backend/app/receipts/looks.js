@@ -6,7 +6,7 @@ const FIGURES = ['amount_cents', 'items'];
 const doubtedFigures = ({ doubts }) => doubts.filter((field) => FIGURES.includes(field));
 
 /** The figures of the reading that adds up better, with the surer merchant and date of the two. */
-export function combine(first, second) {
+function combine(first, second) {
   if (second.amounts.length === 0) return first;
   const figures = doubtedFigures(second).length < doubtedFigures(first).length ? second : first;
   const isDoubted = (field) => first.doubts.includes(field) && second.doubts.includes(field);

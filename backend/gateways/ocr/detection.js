@@ -16,17 +16,17 @@ const MIN_OUTLINE_COUNT = 15;
 const MAX_BAND_COUNT = 400;
 /** The line height, in pixels, at which detection is most accurate. */
 const TARGET_LINE_HEIGHT = 28;
+/** Wider characters keep the model from detecting a column of prices as vertical text. */
+const STRETCH_FACTOR = 1.2;
 const MARGIN_LINE_COUNT = 5;
 /** Rotation blurs small text, so a smaller skew is not corrected. */
 const MIN_SKEW_RADIANS = 0.04;
 
-/** Runs the model on `picture` resized by `scale`. The outlines are in `picture`'s coordinates. */
-async function detectOutlines(engine, picture, scale) {
-  const outlines = await engine.findOutlines(await scalePicture(picture, scale));
-  const undoScale = (coordinate) => (coordinate + 0.5) / scale - 0.5;
-  return outlines.map((outline) =>
-    outline.map(({ x, y }) => ({ x: undoScale(x), y: undoScale(y) })),
-  );
+/** Runs the model on a resized `picture`. The outlines are in `picture`'s own coordinates. */
+async function detectOutlines(engine, picture, scaleX, scaleY = scaleX) {
+  const outlines = await engine.findOutlines(await scalePicture(picture, scaleX, scaleY));
+  const undoScale = ({ x, y }) => ({ x: (x + 0.5) / scaleX - 0.5, y: (y + 0.5) / scaleY - 0.5 });
+  return outlines.map((outline) => outline.map(undoScale));
 }
 
 /** `{page, scale}`: the deskewed text region and the scale for `detectBands`. Null without text. */
@@ -49,9 +49,10 @@ export async function detectPage(engine, photo, { highResolution }) {
 
 const getWidth = (band) => band.right - band.left;
 
-/** The page's bands, widest first. */
-export async function detectBands(engine, page, scale) {
-  const outlines = await detectOutlines(engine, page, scale);
+/** The page's bands, widest first. `stretched` widens the model's input at a constant area. */
+export async function detectBands(engine, page, { scale, stretched }) {
+  const stretch = stretched ? STRETCH_FACTOR : 1;
+  const outlines = await detectOutlines(engine, page, scale * stretch, scale / stretch);
   const bands = joinOverlapping(outlines.map(bandOf));
   return bands.sort((a, b) => getWidth(b) - getWidth(a)).slice(0, MAX_BAND_COUNT);
 }

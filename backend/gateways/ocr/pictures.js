@@ -19,8 +19,9 @@ export const withContrast = (picture) => render(open(picture).normalise().sharpe
 export const scaleForArea = ({ width, height }, pixels) =>
   Math.min(Math.sqrt(pixels / (width * height)), MAX_SIDE / Math.max(width, height));
 
-export function scalePicture(picture, factor) {
-  const [width, height] = [picture.width, picture.height].map((side) => Math.ceil(side * factor));
+export function scalePicture(picture, scaleX, scaleY) {
+  const width = Math.ceil(picture.width * scaleX);
+  const height = Math.ceil(picture.height * scaleY);
   return render(open(picture).resize(width, height, { fit: 'fill' }));
 }
 

@@ -10,7 +10,7 @@ const CONDENSED_RETRY_CONFIDENCE = 0.97;
 const CONDENSED_CHARACTER_PIXELS = 13;
 const STRETCH_FACTOR = 1.7;
 const ORIENTATION_SAMPLE_COUNT = 5;
-const UPRIGHT_CONFIDENCE = 0.93;
+const UPRIGHT_CONFIDENCE = 0.95;
 
 const scoreResult = ({ text, confidence }) => text.replaceAll(' ', '').length * confidence ** 3;
 
@@ -32,19 +32,21 @@ export async function recognizeBands(engine, page, bands) {
   return runs.filter((run) => run.confidence >= MIN_CONFIDENCE);
 }
 
-async function measureMeanConfidence(engine, strips) {
-  let sum = 0;
-  for (const strip of strips) sum += (await engine.readStrip(strip)).confidence;
-  return sum / strips.length;
-}
+/** Requires a word, because digits such as 0, 6, 8 and 9 are legible either way up. */
+const isClearlyUpright = ({ text, confidence }) =>
+  confidence >= UPRIGHT_CONFIDENCE && /[a-z]{5}/i.test(text);
 
 /** Compares the confidence of a few median-width bands with that of their 180° rotations. */
 export async function isUpsideDown(engine, page, bands) {
   const samples = bands.slice(0, Math.ceil(bands.length / 2)).slice(-ORIENTATION_SAMPLE_COUNT);
-  const strips = samples.map((band) => flattenBand(page, band, STRIP_HEIGHT));
-  const confidence = await measureMeanConfidence(engine, strips);
-  if (confidence > UPRIGHT_CONFIDENCE) return false;
+  let confidenceGain = 0;
+  for (const band of samples) {
+    const strip = flattenBand(page, band, STRIP_HEIGHT);
+    const result = await engine.readStrip(strip);
+    if (isClearlyUpright(result)) return false;
 
-  const rotatedStrips = strips.map((strip) => ({ ...strip, data: strip.data.toReversed() }));
-  return (await measureMeanConfidence(engine, rotatedStrips)) > confidence;
+    const rotatedResult = await engine.readStrip({ ...strip, data: strip.data.toReversed() });
+    confidenceGain += rotatedResult.confidence - result.confidence;
+  }
+  return confidenceGain > 0;
 }

@@ -13,9 +13,10 @@ export default async function readRuns({ picture, again }) {
   const { page, scale } = (await detectPage(engine, photo, { highResolution: again })) ?? {};
   if (!page) return [];
 
-  const bands = await detectBands(engine, page, scale);
+  const bandOptions = { scale, stretched: again };
+  const bands = await detectBands(engine, page, bandOptions);
   if (!(await isUpsideDown(engine, page, bands))) return recognizeBands(engine, page, bands);
 
   const uprightPage = await turnPicture(page, Math.PI);
-  return recognizeBands(engine, uprightPage, await detectBands(engine, uprightPage, scale));
+  return recognizeBands(engine, uprightPage, await detectBands(engine, uprightPage, bandOptions));
 }

@@ -33,7 +33,7 @@ const namesVenue = (name) =>
 const GENERIC_WORDS =
   listOf(`and, american, asian, chinese, french, greek, indian, italian, japanese,
   korean, mediterranean, mexican, thai, vietnamese, seafood, sushi, steak, family, cuisine, food,
-  grille, house`);
+  grille, house, burgers, hamburgers, pizza, bbq, coffee`);
 const GENERIC_NAME = new RegExp(`^(?:${[...VENUES.keys(), ...GENERIC_WORDS].join('|')})+$`);
 
 /** Whether `name` is only a type of business, like "Mexican Restaurant". Spaces are ignored. */

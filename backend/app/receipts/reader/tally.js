@@ -37,6 +37,8 @@ const COSTS = {
 const [ITEMS, SUBTOTALLED, TOTALLED] = [0, 1, 2];
 const WITHOUT_TOTAL = 4;
 const REPEATED_PRICE_PENALTIES = [2, 3, 2];
+/** Above this `damage` an amount has no cents, and stray digits can match it by chance. */
+const MAX_CONFIRMING_DAMAGE = 0.6;
 const SHRINKING = 2;
 const SMUDGED_TOTAL = 2.5;
 /** A tally this far behind the cheapest is dropped, as are all but the best few at each stage. */
@@ -95,8 +97,9 @@ function choices(tally, line) {
     });
 
     if (cents === tally.sum) {
+      const isConfirmed = line.damage <= MAX_CONFIRMING_DAMAGE;
       const penalty = isRepeatedPrice(tally, line) ? REPEATED_PRICE_PENALTIES[tally.stage] : 0;
-      next.push(restated(tally, line, cents, costTo('agree') + penalty, true));
+      next.push(restated(tally, line, cents, costTo('agree') + penalty, isConfirmed));
     } else if (cents > 0 && cost < 2) {
       next.push(restated(tally, line, cents, costTo('override') + surpriseOf(tally, cents), false));
     }
