@@ -1,16 +1,21 @@
 /** The production entry as a process of its own, for tests that kill it and benchmarks that load it. */
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { createRequire } from 'node:module';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
+
+const { scripts } = createRequire(import.meta.url)('../package.json');
+/** The arguments that `npm start` passes to Node. */
+const NODE_ARGUMENTS = scripts.start.split(' ').slice(1);
 
 /** Resolves once it listens. `stop(signal)` resolves to its exit code. */
 export async function startServerProcess(
   environment,
   { root = path.join(import.meta.dirname, '..'), onLog } = {},
 ) {
-  const child = spawn(process.execPath, ['backend/server.js'], {
+  const child = spawn(process.execPath, NODE_ARGUMENTS, {
     cwd: root,
     env: { PORT: 0, ...environment },
   });

@@ -54,10 +54,12 @@ export async function queueWeeklyAdvice({ db, clock }) {
   }
 }
 
-/** Runs after every write, so it reads at most a few rows, and none after the first run. */
+/** Runs after every write, so it reads at most a few transactions, and none after the first run. */
 export async function queueFirstAdvice({ clock }, { trx, student }) {
+  const lastRun = await lastRunOf(trx, student.id).first('had_enough_data');
+  if (lastRun?.had_enough_data) return;
+
   const days = await visibleRows(trx, student.id)
-    .whereNotExists(lastRunOf(trx, student.id).where({ had_enough_data: true }))
     .where('date', '>=', daysEnding(student.today, ADVICE_DAYS).from)
     .where('amount_cents', '>', 0)
     .whereIn('category', SPENDING_CATEGORIES)

@@ -1,7 +1,7 @@
 /** Sign-ins. A session's id is its token's hash, so a leaked database lets nobody in. */
 import { createHash, randomBytes } from 'node:crypto';
 import { signedOut } from '../core/errors.js';
-import { STUDENT_COLUMNS, toStudent } from '../core/student.js';
+import { REVISION_EPOCH, STUDENT_COLUMNS, toStudent } from '../core/student.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const IDLE_LIFE_MS = 90 * DAY_MS;
@@ -20,23 +20,24 @@ export async function startSession({ clock }, trx, studentId) {
   return token;
 }
 
-/** The `{id, student}` that a token signs in, or a 401. Using a session keeps it alive. */
+const FIND_SESSION = `
+  select expires_at, ${REVISION_EPOCH} as epoch, ${STUDENT_COLUMNS.join(', ')}
+  from sessions join profiles on profiles.id = sessions.user_id
+  where sessions.id = ? and expires_at > ?`;
+
+/** The `{id, epoch, student}` that a token signs in, or a 401. Using a session keeps it alive. */
 export async function findSession({ db, clock }, token) {
   const id = sha256(token);
-  const found = await db('sessions')
-    .join('profiles', 'profiles.id', 'sessions.user_id')
-    .where('sessions.id', id)
-    .where('expires_at', '>', clock.now())
-    .first('expires_at', ...STUDENT_COLUMNS);
+  const [found] = (await db.raw(FIND_SESSION, [id, clock.now()])).rows;
   if (!found) throw signedOut();
 
-  const { expires_at: expiresAt, ...profile } = found;
+  const { expires_at: expiresAt, epoch, ...profile } = found;
   if (nextExpiry(clock) - expiresAt > DAY_MS) {
     await db('sessions')
       .where({ id })
       .update({ expires_at: nextExpiry(clock) });
   }
-  return { id, student: toStudent(profile, clock) };
+  return { id, epoch, student: toStudent(profile, clock) };
 }
 
 export async function endSession({ db, live }, id) {

@@ -6,7 +6,8 @@ export const changes = {
     {
       route: 'GET /changes',
       query: z.object({ cursor: z.string('Cursor must be text.').default('') }),
-      handle: (context, { student, query }) => readChanges(context, student, query.cursor),
+      handle: (context, { student, epoch, query }) =>
+        readChanges(context, { student, epoch }, query.cursor),
     },
   ],
 };

@@ -13,15 +13,6 @@ const cursorShape = z.object({
   lastRow: listPositionShape.optional(),
 });
 
-/**
- * Names one unbroken history of a student's revisions. A restored database hands out old revision
- * numbers again, and gives itself away by new tables (from a dump) or a restart (from files).
- */
-async function currentEpoch(db, student) {
-  const sql = "md5(concat(?::text, 'changes'::regclass::oid, pg_postmaster_start_time())) as epoch";
-  return (await db.first(db.raw(sql, [student.id]))).epoch;
-}
-
 function readPage(context, student, cursor) {
   if (!cursor) return snapshotPage(context, student, { position: positionAfter(student.revision) });
   return cursor.lastRow
@@ -29,8 +20,7 @@ function readPage(context, student, cursor) {
     : feedPage(context, student, cursor.position);
 }
 
-export async function readChanges(context, student, cursorText) {
-  const epoch = await currentEpoch(context.db, student);
+export async function readChanges(context, { student, epoch }, cursorText) {
   const sent = decodeCursor(cursorText, cursorShape);
   const cursor = sent?.epoch === epoch && sent.position[0] <= student.revision + 1 ? sent : null;
   const { data, hasMore, next } = await readPage(context, student, cursor);

@@ -17,6 +17,13 @@ export const STUDENT_COLUMNS = [
   'revision',
 ].map((column) => `profiles.${column}`);
 
+/**
+ * SQL for the epoch, which identifies one unbroken sequence of a student's revisions. A restored
+ * database reuses revision numbers, and has new table OIDs (from a dump) or a new start time.
+ */
+export const REVISION_EPOCH =
+  "md5(concat(profiles.id, 'changes'::regclass::oid, pg_postmaster_start_time()))";
+
 /** Every request calls this. It makes one time zone lookup, where a `TZDate` makes several. */
 function getDayInZone(instant, timeZone) {
   const wallClock = new Date(instant.getTime() + tzOffset(timeZone, instant) * MINUTE_MS);

@@ -6,8 +6,8 @@
  * - `needs`: the gateway without which it answers 503
  * - `query`, `body`: schemas; or `upload`, the name of a file field; or `rawBody: true`
  * - `status`: of a success; by default 200, or 204 when there is nothing to send
- * - `handle(context, {student, sessionId, params, query, body, file, headers, address})` returns
- *   the JSON to send, or a function that writes Express's response itself
+ * - `handle(context, {student, epoch, sessionId, params, query, body, file, headers, address})`
+ *   returns the JSON to send, or a function that writes Express's response itself
  */
 import { Router } from 'express';
 import { findSession } from '../auth/sessions.js';
@@ -23,9 +23,10 @@ const admit = (context, route) => async (request, response, next) => {
 };
 
 const answer = (context, route) => async (request, response) => {
-  const { student, id: sessionId } = response.locals.session ?? {};
+  const { student, epoch, id: sessionId } = response.locals.session ?? {};
   const result = await route.handle(context, {
     student,
+    epoch,
     sessionId,
     ...checkedInput(route, request),
   });

@@ -32,6 +32,9 @@ const ITEMS = `(
   from line_items i where i.transaction_id = transactions.id
 ) as items`;
 
+/** Joined once, so that Knex does not quote each column again for every query. */
+const SELECT_LIST = [...COLUMNS, ITEMS].join(', ');
+
 /** A student's rows, less those merged into another or withdrawn by the bank. */
 export const visibleRows = (db, studentId) =>
   db('transactions').where({
@@ -42,7 +45,7 @@ export const visibleRows = (db, studentId) =>
 
 /** The visible rows as the API shows them. */
 export const transactionsOf = (db, studentId) =>
-  visibleRows(db, studentId).select(...COLUMNS, db.raw(ITEMS));
+  visibleRows(db, studentId).select(db.raw(SELECT_LIST));
 
 export const findTransaction = (db, student, id) =>
   transactionsOf(db, student.id).where({ id }).first();
