@@ -21,6 +21,7 @@ export const sumCents = (rows, centsOf = (cents) => cents) =>
  */
 export function parseDollars(typed) {
   const text = typed
+    .normalize('NFKC')
     .trim()
     .replace(/^\$\s*|\s*\$$/g, '')
     .replace(DECIMAL_COMMA, '$1.$2');
@@ -29,7 +30,8 @@ export function parseDollars(typed) {
 
   const { dollars, fraction = '' } = TYPED_AMOUNT.exec(text)?.groups ?? {};
   if (!dollars && !fraction) return { problem: 'Enter an amount, like 4.50.' };
-  if (/[1-9]/.test(fraction.slice(2))) return { problem: 'Use at most two digits for cents.' };
+  // "1.200" is twelve hundred in many locales, so trailing zeros are refused too.
+  if (fraction.length > 2) return { problem: 'Use at most two digits for cents.' };
 
   const cents = Number(dollars.replaceAll(',', '') + fraction.padEnd(2, '0').slice(0, 2));
   return Number.isSafeInteger(cents) ? { cents } : { problem: 'That amount is too large.' };

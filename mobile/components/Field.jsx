@@ -66,7 +66,7 @@ export function Input({
   return (
     <InputBox focused={focused} invalid={invalid} style={[trailing && styles.flush, style]}>
       {icon && <Icon name={icon} color="muted" size={18} />}
-      {prefix && (
+      {prefix && !props.value?.includes(prefix) && (
         <Text
           aria-hidden
           amount
