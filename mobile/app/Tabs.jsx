@@ -3,6 +3,7 @@ import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigati
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CrashGuard } from '../components/CrashGuard';
+import { DoubleTapGuard } from '../components/DoubleTapGuard';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { useProfile } from '../hooks/data';
@@ -89,6 +90,7 @@ export function Tabs() {
           <Tab.Screen name="Tips" component={TipsScreen} options={labelled('school')} />
         )}
       </Tab.Navigator>
+      <DoubleTapGuard height={TAB_BAR_HEIGHT + bottom} />
     </NavigationContainer>
   );
 }

@@ -5,7 +5,7 @@ import { CATEGORY_ICONS } from '../constants/icons';
 import { useColors } from '../hooks/theme';
 import { Chip, Chips } from './Chip';
 
-const SHOWN_AT_FIRST = 5;
+const SHOWN_AT_FIRST = 6;
 
 /** A choice of category: the first few and the chosen one, with "More" for the rest. */
 export function CategoryChips({ categories = CATEGORIES, value, onChange }) {

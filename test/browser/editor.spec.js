@@ -127,3 +127,14 @@ test('Sunday night in California is still Sunday, and Monday starts a new week',
   await phone.addPurchase({ Amount: '10', Merchant: 'Chipotle' });
   await phone.sees('$90 left');
 });
+
+test('the second tap of a double tap on Save does not reach the tab bar', async ({
+  phone,
+  server,
+}) => {
+  await phone.open(await server.signUp());
+  await phone.startPurchase({ Amount: '25', Merchant: 'Chipotle' }, 'Food');
+  await phone.button('Save').dblclick();
+  await phone.ringShows('$25', '$100');
+  await expect(phone.page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
+});

@@ -38,7 +38,7 @@ function BillCard({ bill, when, late, priceRise, onPress, children }) {
           <Line warns={late}>{when}</Line>
           <Line>
             {CADENCE_NAMES[bill.cadence]} · {formatShortMoney(yearlyCost(bill))} a year
-            {bill.kept_out && ' · Kept\u00a0out\u00a0of\u00a0limit'}
+            {bill.kept_out && ' · Kept\u00a0out'}
           </Line>
           {priceRise && <Line warns>{capitalize(describeRise(priceRise))}</Line>}
         </Stack>
