@@ -56,9 +56,20 @@ const hasCompatibleCategory = (bill, row) =>
     ? bill.amount_cents >= TELLING_CENTS
     : row.category === bill.category);
 
+/** A bank files a phone or insurance bill under one of these, and a student may pick the other. */
+const SERVICE_CATEGORIES = ['housing', 'other'];
+
+/** A price such as $24.99 is rarely a coincidence, so the categories need not agree. */
+const isDistinctiveCharge = (bill, row) =>
+  row.amount_cents === bill.amount_cents &&
+  ![...EVERYDAY_CATEGORIES, 'transportation'].includes(row.category) &&
+  (bill.amount_cents % 25 !== 0 ||
+    [bill, row].every(({ category }) => SERVICE_CATEGORIES.includes(category)));
+
 const goesByAnotherName = (bill, row) =>
-  gapFrom(bill.amount_cents, row.amount_cents) <= (isLargeBill(bill) ? MAX_FEE_RATIO : 0) &&
-  hasCompatibleCategory(bill, row);
+  isDistinctiveCharge(bill, row) ||
+  (gapFrom(bill.amount_cents, row.amount_cents) <= (isLargeBill(bill) ? MAX_FEE_RATIO : 0) &&
+    hasCompatibleCategory(bill, row));
 
 /** Payments to one payee that sum to a large bill's price, as Zelle's daily limit can require. */
 function findInstallments(bill, rows) {

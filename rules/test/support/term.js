@@ -1,6 +1,7 @@
 /** Bills, terms and rows around Monday 4 January, ten weeks before the term's end. */
 import { randomUUID } from 'node:crypto';
-import { aRow } from './records.js';
+import { runwayFigures } from '../../term/runway.js';
+import { aBook, aRow } from './records.js';
 
 export const MONDAY = '2027-01-04';
 
@@ -36,3 +37,8 @@ export const aTerm = (fields) => ({
   counted_at: `${MONDAY}T12:00:00Z`,
   ...fields,
 });
+
+export const AID = { name: 'Financial aid', amount_cents: 2900_00, date: '2027-02-22' };
+
+export const computeRunway = ({ rows = [], term, today = MONDAY, ...records }) =>
+  runwayFigures(aBook(rows, { terms: [aTerm(term)], ...records }), today);
