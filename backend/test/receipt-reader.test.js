@@ -65,6 +65,7 @@ test('a date in the future, or one that never was, is left out', () => {
 for (const dateText of [
   'Date:24-Sep-26',
   '24-09-2026',
+  'SEP 24 20:49:53 2026',
   'Lane 2009/24/26',
   'Date: 09 24/26',
   'Sep 24.261037 AM',

@@ -18,6 +18,7 @@ const FORMS = [
   [3, String.raw`(?<month>1[0-2]|0\d|(?<!\d)\d\d?) ?/ ?(?<day>\d\d?) ?/ ?${YEAR}`],
   [3, String.raw`${MONTH_NAME}[ .]*(?!20[1-3]\d\b)(?<day>\d\d?)(?:st|nd|rd|th)?[ ,.'"/-]*${YEAR}`],
   [3, String.raw`(?<!\d:?)(?<day>\d\d?)[ /-]?${MONTH_NAME}[ ,.'/-]*${YEAR}`],
+  [3, String.raw`${MONTH_NAME} ?(?<day>\d\d?) ?\d\d:\d\d:\d\d ?(?<year>20\d\d)`],
   [2, String.raw`(?<month>1[0-2]|0\d|(?<![\d-])\d\d?)([.-])(?<day>\d\d?)\2${YEAR}(?!-)`],
   // With a smudged time after it, or a slash read as a 7, a 1 or a space.
   [1, String.raw`(?<month>1[0-2]|0?\d)/(?<day>\d\d?)/(?<year>20[0-3]\d|\d\d)`],

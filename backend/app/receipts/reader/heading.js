@@ -23,7 +23,7 @@ const SELDOM_IN_A_NAME = anyWordOf(
 
 const WEB = /www|\.(?:com|net|org)|@\w|http/i;
 const GREETING =
-  /(?:welcome ?to|thank.{0,12}(?:choosing|visiting|(?:shopping|dining|eating|stopping)(?: ?(?:at|with|by))?|coming ?to))\s*(.*)/i;
+  /(?:welc\w{3} ?to|thank.{0,12}(?:choosing|visiting|(?:shopping|dining|eating|stopping)(?: ?(?:at|with|by))?|coming ?to))\s*(.*)/i;
 
 const namesVenue = (name) =>
   foldText(name)
@@ -70,6 +70,8 @@ const scoreOfWording = (name, row) =>
 /** A name comes first, and just above the address. */
 function scoreOfPlace(index, contactRow, names) {
   const earlier = names.slice(0, index).filter(Boolean).length;
+  // Some fuel pumps print the street first and the name under it.
+  if (contactRow === 0 && index === 1) return 0;
   const rowsToContact = contactRow < 0 ? Infinity : contactRow - index;
   return (rowsToContact < 0 ? -2.5 : rowsToContact <= 3 ? 2 : 0.5) - 0.8 * Math.min(earlier, 3);
 }

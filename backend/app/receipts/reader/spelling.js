@@ -7,7 +7,9 @@ export const mendLetters = (text) =>
       'O'.repeat(zeros.length),
     )
     .replace(/(?<=[A-Za-z])0(?=[a-z])|(?<=[a-z]{3})0\b/g, 'o')
-    .replace(/(?<=[A-Za-z])1{1,2}(?=[a-z])/g, (ones) => 'l'.repeat(ones.length))
+    .replace(/(?<=[A-Za-z])1{1,2}(?=[a-z])|(?<=[A-Za-z][aeiou])11\b/g, (ones) =>
+      'l'.repeat(ones.length),
+    )
     .replace(/^E[1I](?= [A-Z][a-z])/, 'El');
 
 export const letterCount = (text) => text.replace(/\P{L}/gu, '').length;

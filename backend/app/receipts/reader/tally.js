@@ -96,7 +96,7 @@ function choices(tally, line) {
       charge,
     });
 
-    if (cents === tally.sum) {
+    if (cents === tally.sum && cents !== 0) {
       const isConfirmed = line.damage <= MAX_CONFIRMING_DAMAGE;
       const penalty = isRepeatedPrice(tally, line) ? REPEATED_PRICE_PENALTIES[tally.stage] : 0;
       next.push(restated(tally, line, cents, costTo('agree') + penalty, isConfirmed));
