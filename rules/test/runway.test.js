@@ -6,6 +6,7 @@ import { sumCents } from '../money.js';
 import { linkedBalance } from '../term/cash.js';
 import { termForm, toTermFields } from '../term/form.js';
 import { limitFromRunway } from '../term/limit.js';
+import { runwayFigures } from '../term/runway.js';
 import { aBook, aPayback, aSplit } from './support/records.js';
 import { aBill, AID, computeRunway, MONDAY, paid } from './support/term.js';
 
