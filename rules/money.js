@@ -7,7 +7,7 @@ const TYPED_AMOUNT = /^(?<dollars>\d*|[1-9]\d{0,2}(?:,\d{3})+)(?:\.(?<fraction>\
 // In regions that write "4,50", the iOS decimal keypad has a comma key and no period key.
 const DECIMAL_COMMA = /^(\d*),(\d{1,2})$/;
 
-export function assertCents(cents) {
+function assertCents(cents) {
   if (!Number.isSafeInteger(cents)) throw new RangeError('Money must be whole cents.');
   return cents;
 }
@@ -33,7 +33,7 @@ export function parseDollars(typed) {
   // "1.200" is twelve hundred in many locales, so trailing zeros are refused too.
   if (fraction.length > 2) return { problem: 'Use at most two digits for cents.' };
 
-  const cents = Number(dollars.replaceAll(',', '') + fraction.padEnd(2, '0').slice(0, 2));
+  const cents = Number(dollars.replaceAll(',', '') + fraction.padEnd(2, '0'));
   return Number.isSafeInteger(cents) ? { cents } : { problem: 'That amount is too large.' };
 }
 

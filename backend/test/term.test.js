@@ -191,3 +191,18 @@ test('recurring charges are suggested until they are confirmed or dismissed', as
   await student.delete(`/dismissed-bills/${dismissal.id}`);
   assert.deepEqual(await student.list('/bills/suggestions'), [domain]);
 });
+
+test('a count that uploads late deducts the bank rows that arrived after it', async () => {
+  const student = await server.signUp();
+  const { login, sync } = await linkBank(server, student, {
+    rows: [{ name: 'Target', amount: 5 }],
+  });
+  const [knownRow] = await student.list('/transactions');
+  login.add({ name: 'Safeway', amount: 40 });
+  login.add({ name: 'Chipotle', amount: 10, pending: true });
+  await sync();
+
+  const term = await student.put('/term', { ...TERM, last_bank_row_at: knownRow.created_at });
+
+  assert.equal(term.balance_cents, 2950_00);
+});

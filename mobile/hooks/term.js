@@ -1,5 +1,6 @@
 /** The term runway: its figures, its form, and making its figure the weekly limit. */
 import { formatShortMoney } from '@quarterjar/rules/money';
+import { getLastBankRowTime } from '@quarterjar/rules/term/cash';
 import { termForm, toTermFields } from '@quarterjar/rules/term/form';
 import { limitFromRunway } from '@quarterjar/rules/term/limit';
 import { runwayFigures } from '@quarterjar/rules/term/runway';
@@ -24,6 +25,7 @@ export function useTermForm(runway, onDone) {
   const ledger = useLedger();
   const today = useToday();
   const [term] = useRecords('terms');
+  const transactions = useRecords('transactions');
 
   const send = (effect, method, data) =>
     ledger.queue({
@@ -36,7 +38,7 @@ export function useTermForm(runway, onDone) {
     });
 
   async function save(plan) {
-    await send('put', 'PUT', plan);
+    await send('put', 'PUT', { ...plan, last_bank_row_at: getLastBankRowTime(transactions) });
     toastSuccess('Term saved');
     onDone();
   }

@@ -38,6 +38,11 @@ export const day = (label = 'Date') =>
     .date({ error: `${label} must be a real day, written like 2027-01-31.`, abort: true })
     .refine((value) => value >= '1970' && value < '2100', `${label} must be from 1970 to 2099.`);
 
+export const timestamp = (label = 'Time') =>
+  z.iso
+    .datetime({ error: `${label} must be an ISO 8601 time in UTC.`, abort: true })
+    .refine((value) => value >= '1970', `${label} must be from 1970 on.`);
+
 /** Whole cents of either sign. */
 export function cents(label, max = MAX_AMOUNT_CENTS) {
   const tooLarge = `${label} can be at most ${formatShortMoney(max)}.`;

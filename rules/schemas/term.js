@@ -1,7 +1,7 @@
 /** What a term may hold, for its form and the server alike. */
 import * as z from 'zod';
 import { keptSince } from '../history.js';
-import { cents, day, positiveCents, record, requiredText } from './fields.js';
+import { cents, day, positiveCents, record, requiredText, timestamp } from './fields.js';
 import { MAX_NAME_LENGTH } from './transactions.js';
 
 const MAX_EXPECTED = 40;
@@ -24,6 +24,7 @@ export const termFields = {
   expected: expectedList(record(expectedFields)).default([]),
   // From a phone that was offline on the day of the count.
   counted_on: day('The day of the count').optional(),
+  last_bank_row_at: timestamp('The last bank row’s time').nullable().default(null),
 };
 
 export const termPlan = record(termFields);

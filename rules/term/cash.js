@@ -21,23 +21,39 @@ export function moneyRows(book) {
   );
 }
 
+/** `created_at` of the newest bank row in `transactions`, or null when there is none. */
+export const getLastBankRowTime = (transactions) =>
+  transactions
+    .filter((row) => row.source === 'bank')
+    .map((row) => row.created_at)
+    .sort()
+    .at(-1) ?? null;
+
+/**
+ * Entries upload in order with the count, so `counted_at` separates them. Bank rows keep arriving
+ * while a count waits in the outbox, so `last_bank_row_at` separates those.
+ */
+function isAfterCount(row, term) {
+  const cutoff = (row.source === 'bank' && term.last_bank_row_at) || term.counted_at;
+  return row.date >= term.counted_on && recordedAfter(row, cutoff);
+}
+
 /** Those of some rows that the term's count of the money on hand could not have known of. */
 export function sinceCount(book, term, rows) {
-  const isLater = (row) => row.date >= term.counted_on && recordedAfter(row, term.counted_at);
   const loggedBefore = new Set(
     book.transactions
-      .filter((row) => row.duplicate_of && !isLater(row))
+      .filter((row) => row.duplicate_of && !isAfterCount(row, term))
       .map((row) => row.duplicate_of),
   );
-  return rows.filter((row) => isLater(row) && !loggedBefore.has(row.id));
+  return rows.filter((row) => isAfterCount(row, term) && !loggedBefore.has(row.id));
 }
 
 const total = (rows) => sumCents(rows, (row) => row.amount_cents);
 
 /** The pending rows that a count of the money on hand includes, stored as `counted_pending`. */
-export const listPendingAmounts = (book) =>
+export const listPendingAmounts = (book, term) =>
   moneyRows(book)
-    .filter((row) => row.pending)
+    .filter((row) => row.pending && !isAfterCount(row, term))
     .map(({ id, amount_cents }) => ({ id, amount_cents }));
 
 /** Net change of the rows that were pending at the count: a tip was added, or a hold released. */

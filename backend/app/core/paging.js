@@ -3,9 +3,6 @@ import * as z from 'zod';
 
 export const wholeList = (data) => ({ data, next_cursor: null });
 
-/** A timestamp in a cursor. PostgreSQL has no year 0. */
-export const instant = z.iso.datetime().refine((value) => value >= '1970');
-
 export const encodeCursor = (position) =>
   Buffer.from(JSON.stringify(position)).toString('base64url');
 

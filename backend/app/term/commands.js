@@ -35,14 +35,13 @@ export async function setTerm(context, student, { expected, counted_on = student
         .update({ saved_before_term_cents: trx.ref('saved_cents') });
     }
 
+    const term = { ...plan, counted_on, counted_at: context.clock.now() };
     await trx('terms')
       .insert({
-        ...plan,
+        ...term,
         user_id: student.id,
         expected: JSON.stringify(running ? withReceived(book, running, expected) : expected),
-        counted_on,
-        counted_at: context.clock.now(),
-        counted_pending: JSON.stringify(listPendingAmounts(book)),
+        counted_pending: JSON.stringify(listPendingAmounts(book, term)),
       })
       .onConflict('user_id')
       .merge();

@@ -17,7 +17,7 @@ function refuseBankFields(row, changes) {
     throw invalid(locked, 'Only the category and note of a bank transaction can be edited.');
 }
 
-export async function addItems(trx, transactionId, items) {
+async function addItems(trx, transactionId, items) {
   if (items.length === 0) return;
   await trx('line_items').insert(
     items.map(({ name, price_cents, qty }, position) => ({

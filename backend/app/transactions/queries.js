@@ -1,8 +1,8 @@
-import { day, id } from '@quarterjar/rules/schemas/fields';
+import { day, id, timestamp } from '@quarterjar/rules/schemas/fields';
 import { merchantKey } from '@quarterjar/rules/text';
 import * as z from 'zod';
 import { notFound } from '../core/errors.js';
-import { instant, page } from '../core/paging.js';
+import { page } from '../core/paging.js';
 
 const COLUMNS = [
   'id',
@@ -58,7 +58,7 @@ export async function getTransaction(db, student, id) {
 
 export const listPosition = (row) => [row.date, row.created_at, row.id];
 
-export const listPositionShape = z.tuple([day(), instant, id()]);
+export const listPositionShape = z.tuple([day(), timestamp(), id()]);
 
 const containing = (text) => `%${text.replace(/[\\%_]/g, '\\$&')}%`;
 
