@@ -8,6 +8,8 @@ export const STRIP_HEIGHT = 48;
 
 const SESSION_OPTIONS = {
   intraOpNumThreads: 2,
+  // Memory patterns are cached by input shape, and nearly every strip has a new width.
+  enableMemPattern: false,
   // By default idle threads busy-wait, which takes CPU time from request handling.
   extra: { session: { intra_op: { allow_spinning: '0' } } },
 };
