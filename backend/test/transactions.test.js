@@ -144,6 +144,14 @@ test('search ignores case, accents and punctuation, and filters combine', async 
   assert.deepEqual(await found({ category: 'drink', source: 'manual' }), []);
 });
 
+test('search matches a query shorter than a trigram', async () => {
+  const student = await server.signUp();
+  const expected = await student.buy({ merchant: 'Trader Joe’s' });
+  await student.buy({ merchant: 'Campus Café' });
+
+  assert.deepEqual(await student.list('/transactions?q=jo'), [expected]);
+});
+
 test('pages run newest first through all history, unmoved by new rows', async () => {
   const student = await server.signUp();
   const rows = await Promise.all(

@@ -62,13 +62,21 @@ export const listPositionShape = z.tuple([day(), timestamp(), id()]);
 
 const containing = (text) => `%${text.replace(/[\\%_]/g, '\\$&')}%`;
 
+const TRIGRAM_LENGTH = 3;
+
+/** A `key` shorter than a trigram avoids LIKE, which could scan the whole trigram index. */
+const matchMerchantKey = (key) => (query) =>
+  key.length < TRIGRAM_LENGTH
+    ? query.whereRaw('strpos(merchant_key, ?) > 0', [key])
+    : query.whereLike('merchant_key', containing(key));
+
 export function listTransactions(db, student, { from, to, category, source, q, limit, cursor }) {
   const query = transactionsOf(db, student.id).orderByRaw('date desc, created_at desc, id desc');
   if (from) query.where('date', '>=', from);
   if (to) query.where('date', '<=', to);
   if (category) query.where({ category });
   if (source) query.where({ source });
-  if (q) query.whereLike('merchant_key', containing(merchantKey(q)));
+  if (q) query.where(matchMerchantKey(merchantKey(q)));
   if (cursor) query.whereRaw('(date, created_at, id) < (?, ?, ?)', cursor);
   return page(query, limit, listPosition);
 }
