@@ -28,7 +28,8 @@ const FIND_SESSION = `
 /** The `{id, epoch, student}` that a token signs in, or a 401. Using a session keeps it alive. */
 export async function findSession({ db, clock }, token) {
   const id = sha256(token);
-  const [found] = (await db.raw(FIND_SESSION, [id, clock.now()])).rows;
+  const { rows } = await db.raw(FIND_SESSION, [id, clock.now()]).options({ name: 'find_session' });
+  const [found] = rows;
   if (!found) throw signedOut();
 
   const { expires_at: expiresAt, epoch, ...profile } = found;

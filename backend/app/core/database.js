@@ -1,4 +1,9 @@
-/** Connections to PostgreSQL, and migration. */
+/**
+ * Connections to PostgreSQL, and migration.
+ *
+ * A query with `.options({ name })` is a prepared statement, which a connection parses once. Its SQL
+ * text must be the same on every call.
+ */
 import path from 'node:path';
 import knex from 'knex';
 import pg from 'pg';

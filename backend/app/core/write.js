@@ -14,7 +14,8 @@ export async function write(context, studentId, work, { moreToCome } = {}) {
     const [row] = await trx('profiles')
       .where({ id: studentId })
       .increment('revision')
-      .returning(STUDENT_COLUMNS);
+      .returning(STUDENT_COLUMNS)
+      .options({ name: 'increment_revision' });
     if (!row) throw signedOut();
 
     const scope = { trx, student: toStudent(row, clock), moreToCome };

@@ -34,7 +34,8 @@ function listAffectedEntries(scope) {
       [PRE_TIP_SOURCE],
     )
     .orderBy('date')
-    .select(...COLUMNS, 'source', 'category', 'duplicate_of');
+    .select(...COLUMNS, 'source', 'category', 'duplicate_of')
+    .options({ name: 'list_affected_entries' });
 }
 
 /** The bank rows that can match one of `entries`, which are in date order. */

@@ -23,5 +23,6 @@ const MAY_BE_DUE = `
  */
 export async function nudgeMayBeDue({ trx, student }, week) {
   const bindings = { id: student.id, limit: student.weekly_limit_cents, ...week };
-  return (await trx.raw(MAY_BE_DUE, bindings)).rowCount > 0;
+  const { rowCount } = await trx.raw(MAY_BE_DUE, bindings).options({ name: 'check_nudge_due' });
+  return rowCount > 0;
 }

@@ -48,7 +48,7 @@ export const transactionsOf = (db, studentId) =>
   visibleRows(db, studentId).select(db.raw(SELECT_LIST));
 
 export const findTransaction = (db, student, id) =>
-  transactionsOf(db, student.id).where({ id }).first();
+  transactionsOf(db, student.id).where({ id }).first().options({ name: 'find_transaction' });
 
 export async function getTransaction(db, student, id) {
   const row = await findTransaction(db, student, id);
