@@ -15,6 +15,7 @@ const SIGNED_KEYPAD = Platform.select({ ios: 'numbers-and-punctuation', android:
 function Item({ form, index, qty, onRemove }) {
   const [name, nameError] = useFormInput(form, `items.${index}.name`);
   const [price, priceError] = useFormInput(form, `items.${index}.price_cents`);
+  const isDiscount = price.value?.startsWith('-');
   const item = `item ${index + 1}`;
   return (
     <Stack gap={2}>
@@ -30,7 +31,7 @@ function Item({ form, index, qty, onRemove }) {
           {...price}
           label={`Price of ${item}`}
           placeholder="0.00"
-          prefix="$"
+          prefix={isDiscount ? null : '$'}
           keyboardType={SIGNED_KEYPAD}
           style={{ width: 104 }}
         />
