@@ -2,6 +2,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
+import { availableParallelism } from 'node:os';
 
 const { resolve } = createRequire(import.meta.url);
 
@@ -16,14 +17,18 @@ const runScript = (script, args, { cwd = import.meta.dirname, env, stdio = 'inhe
 
 export const runExpo = (args, options) => runScript('expo/bin/cli', args, options);
 
-export async function finished(child) {
+async function waitForExit(child) {
   const [code] = await once(child, 'exit');
   if (code !== 0) throw new Error(`${child.spawnargs.slice(1).join(' ')} failed.`);
 }
 
+/** Runs `expo export` with a worker on every core; by default Metro leaves one idle. */
+export const exportBundles = (args, options) =>
+  waitForExit(runExpo(['export', '--max-workers', availableParallelism(), ...args], options));
+
 /** Copies the chart engine into `public/`, where a browser fetches it from. */
 export const copyChartEngine = (cwd) =>
-  finished(
+  waitForExit(
     runScript('@shopify/react-native-skia/scripts/setup-canvaskit.js', ['public'], {
       cwd,
       stdio: 'ignore',
