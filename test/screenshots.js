@@ -36,7 +36,7 @@ async function captureScreens(phone) {
   await takeScreenshot();
 
   await phone.tap(/After bills and goals/);
-  await phone.sees('Edit term');
+  await phone.sees('How it adds up');
   await takeScreenshot();
   return screenshots;
 }
