@@ -22,7 +22,7 @@ const SYNONYMS = new Map(
   }),
 );
 
-const singular = (word) => word.replace(/(?<=\w{2}[^s])s$/, '');
+const toSingular = (word) => word.replace(/(?<=\w{2}[^s])s$/, '');
 
 /** Locations and business types. Many merchants share these words, so one alone is not a match. */
 const GENERIC_WORDS = wordSet(`
@@ -33,12 +33,12 @@ const GENERIC_WORDS = wordSet(`
 `);
 
 // Names are compared after stemming, which also strips the final s of "campus" and "davis".
-const GENERIC_STEMS = new Set([...GENERIC_WORDS].map(singular));
+const GENERIC_STEMS = new Set([...GENERIC_WORDS].map(toSingular));
 
 const wordsOf = (name) =>
   splitWords(name)
     .filter((word) => !FILLERS.has(word))
-    .map((word) => SYNONYMS.get(word) ?? singular(word));
+    .map((word) => SYNONYMS.get(word) ?? toSingular(word));
 
 const consonants = (word) => word.replace(/(?!^)[aeiou]/g, '');
 
@@ -58,7 +58,7 @@ const isCutFrom = (words, word, whole) =>
 
 /** "Walmart" opens "Wal-Mart Supercenter", whatever the spaces. */
 const opens = (part, whole) =>
-  whole.some((_, index) => singular(whole.slice(0, index + 1).join('')) === part.join(''));
+  whole.some((_, index) => toSingular(whole.slice(0, index + 1).join('')) === part.join(''));
 
 function isPartOf(part, whole) {
   if (part.length === 0) return false;

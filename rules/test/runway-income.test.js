@@ -3,14 +3,24 @@ import { test } from 'node:test';
 import { AID, computeRunway, paid } from './support/term.js';
 
 test('income is counted once, whether it comes early, smaller or in parts', () => {
-  const free = (today, ...rows) =>
+  const computeFreeCents = (today, ...rows) =>
     computeRunway({ term: { on_hand_cents: 0, expected: [AID] }, today, rows }).freeCents;
-  const aid = (cents, date) => paid('UC Davis Refund', -cents, date, 'income');
-  assert.equal(free('2027-02-01', aid(2900_00, '2027-01-20')), 2900_00);
-  assert.equal(free('2027-02-20', aid(2650_00, '2027-02-19')), 2650_00);
-  assert.equal(free('2027-02-20', aid(1900_00, '2027-02-19')), 2900_00);
-  assert.equal(free('2027-02-20', aid(1900_00, '2027-02-19'), aid(1000_00, '2027-02-20')), 2900_00);
-  assert.equal(free('2027-02-20', paid('Grandma', -50_00, '2027-02-20', 'income')), 2950_00);
+  const createAidRow = (cents, date) => paid('UC Davis Refund', -cents, date, 'income');
+  assert.equal(computeFreeCents('2027-02-01', createAidRow(2900_00, '2027-01-20')), 2900_00);
+  assert.equal(computeFreeCents('2027-02-20', createAidRow(2650_00, '2027-02-19')), 2650_00);
+  assert.equal(computeFreeCents('2027-02-20', createAidRow(1900_00, '2027-02-19')), 2900_00);
+  assert.equal(
+    computeFreeCents(
+      '2027-02-20',
+      createAidRow(1900_00, '2027-02-19'),
+      createAidRow(1000_00, '2027-02-20'),
+    ),
+    2900_00,
+  );
+  assert.equal(
+    computeFreeCents('2027-02-20', paid('Grandma', -50_00, '2027-02-20', 'income')),
+    2950_00,
+  );
 });
 
 test('aid logged by hand and reported by the bank under another name is counted once', () => {

@@ -45,12 +45,16 @@ test('a term can be short, in its last days, or over', () => {
 });
 
 test('money put toward a goal stays reserved, and a later goal takes its share', () => {
-  const reserved = (goal) => computeRunway({ goals: [{ ...TRIP, ...goal }] }).goalsCents;
-  assert.equal(reserved({ saved_cents: 50_00 }), 200_00);
-  assert.equal(reserved({ saved_cents: 230_00 }), 230_00);
-  assert.equal(reserved({ saved_cents: 50_00, saved_before_term_cents: 50_00 }), 150_00);
-  assert.equal(reserved({ saved_cents: 30_00, target_date: null }), 30_00);
-  assert.equal(reserved({ target_date: addDays(MONDAY, 2 * 69) }), 100_00);
+  const computeReservedCents = (goal) =>
+    computeRunway({ goals: [{ ...TRIP, ...goal }] }).goalsCents;
+  assert.equal(computeReservedCents({ saved_cents: 50_00 }), 200_00);
+  assert.equal(computeReservedCents({ saved_cents: 230_00 }), 230_00);
+  assert.equal(
+    computeReservedCents({ saved_cents: 50_00, saved_before_term_cents: 50_00 }),
+    150_00,
+  );
+  assert.equal(computeReservedCents({ saved_cents: 30_00, target_date: null }), 30_00);
+  assert.equal(computeReservedCents({ target_date: addDays(MONDAY, 2 * 69) }), 100_00);
 });
 
 test('rent is counted once, however it is paid', () => {

@@ -6,7 +6,7 @@ const FIGURES = ['amount_cents', 'items'];
 const doubtedFigures = ({ doubts }) => doubts.filter((field) => FIGURES.includes(field));
 
 /** The figures of the reading that adds up better, with the surer merchant and date of the two. */
-function combine(first, second) {
+function mergeReadings(first, second) {
   if (second.amounts.length === 0) return first;
   const figures = doubtedFigures(second).length < doubtedFigures(first).length ? second : first;
   const isDoubted = (field) => first.doubts.includes(field) && second.doubts.includes(field);
@@ -25,5 +25,5 @@ function combine(first, second) {
 export async function readPicture(ocr, picture, hints) {
   const first = readReceipt(await ocr.read(picture), hints);
   if (first.doubts.every((field) => field === 'merchant' && first.merchant)) return first;
-  return combine(first, readReceipt(await ocr.read(picture, { again: true }), hints));
+  return mergeReadings(first, readReceipt(await ocr.read(picture, { again: true }), hints));
 }
