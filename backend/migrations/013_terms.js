@@ -11,8 +11,8 @@ export const up = (db) =>
       -- When the money on hand was counted: the student's own day, and the moment.
       counted_on date not null,
       counted_at timestamptz(3) not null,
-      -- created_at of the newest bank row that the phone held at the count.
-      last_bank_row_at timestamptz(3),
+      -- The bank rows stored before counted_at that the phone did not hold at the count.
+      uncounted_row_ids uuid[] not null default '{}',
       -- The {id, amount_cents} of each row that was pending at counted_at.
       counted_pending jsonb not null default '[]'
     );

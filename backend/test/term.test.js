@@ -206,3 +206,19 @@ test('a count that uploads late deducts the bank rows that arrived after it', as
 
   assert.equal(term.balance_cents, 2950_00);
 });
+
+test('an entry logged before the count is not deducted when it merges into a later bank row', async () => {
+  const student = await server.signUp();
+  const { login, sync } = await linkBank(server, student, {
+    rows: [{ name: 'Target', amount: 5 }],
+  });
+  const [knownRow] = await student.list('/transactions');
+  const entry = await student.buy({ merchant: 'Safeway', amount_cents: 40_00 });
+  await student.put('/term', { ...TERM, last_bank_row_at: knownRow.created_at });
+
+  login.add({ name: 'Safeway', amount: 40 });
+  await sync();
+  await student.post(`/transactions/${entry.id}/merge`);
+
+  assert.equal((await student.get('/term')).balance_cents, 3000_00);
+});

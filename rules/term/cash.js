@@ -30,13 +30,20 @@ export const getLastBankRowTime = (transactions) =>
     .at(-1) ?? null;
 
 /**
- * Entries upload in order with the count, so `counted_at` separates them. Bank rows keep arriving
- * while a count waits in the outbox, so `last_bank_row_at` separates those.
+ * The ids of the bank rows that arrived after `lastBankRowAt`, while a count waited in the outbox.
+ * A row that repeats an entry is left out, because the count includes that entry.
  */
-function isAfterCount(row, term) {
-  const cutoff = (row.source === 'bank' && term.last_bank_row_at) || term.counted_at;
-  return row.date >= term.counted_on && recordedAfter(row, cutoff);
+export function listUncountedRowIds({ transactions }, lastBankRowAt) {
+  if (!lastBankRowAt) return [];
+  const repeatedIds = new Set(transactions.map((row) => row.duplicate_of));
+  return transactions
+    .filter((row) => row.source === 'bank' && recordedAfter(row, lastBankRowAt))
+    .filter((row) => !repeatedIds.has(row.id))
+    .map((row) => row.id);
 }
+
+const isAfterCount = (row, { counted_on, counted_at, uncounted_row_ids = [] }) =>
+  row.date >= counted_on && (recordedAfter(row, counted_at) || uncounted_row_ids.includes(row.id));
 
 /** Those of some rows that the term's count of the money on hand could not have known of. */
 export function sinceCount(book, term, rows) {

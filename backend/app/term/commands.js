@@ -1,7 +1,12 @@
 /** Setting a term always counts the money on hand afresh. */
 import { lastDayProblem } from '@quarterjar/rules/schemas/term';
 import { futureDateProblem } from '@quarterjar/rules/schemas/transactions';
-import { listPendingAmounts, moneyRows, sinceCount } from '@quarterjar/rules/term/cash';
+import {
+  listPendingAmounts,
+  listUncountedRowIds,
+  moneyRows,
+  sinceCount,
+} from '@quarterjar/rules/term/cash';
 import { expectedIncome } from '@quarterjar/rules/term/income';
 import { refuseIf } from '../core/errors.js';
 import { write } from '../core/write.js';
@@ -21,7 +26,8 @@ function withReceived(book, term, expected) {
   });
 }
 
-export async function setTerm(context, student, { expected, counted_on = student.today, ...plan }) {
+export async function setTerm(context, student, body) {
+  const { expected, counted_on = student.today, last_bank_row_at, ...plan } = body;
   refuseIf('counted_on', futureDateProblem(counted_on, student.today));
   refuseIf('ends_on', lastDayProblem(plan.ends_on, counted_on));
 
@@ -35,7 +41,12 @@ export async function setTerm(context, student, { expected, counted_on = student
         .update({ saved_before_term_cents: trx.ref('saved_cents') });
     }
 
-    const term = { ...plan, counted_on, counted_at: context.clock.now() };
+    const term = {
+      ...plan,
+      counted_on,
+      counted_at: context.clock.now(),
+      uncounted_row_ids: listUncountedRowIds(book, last_bank_row_at),
+    };
     await trx('terms')
       .insert({
         ...term,
